@@ -1,0 +1,7 @@
+export * from './common'
+export * from './accounts'
+export * from './design'
+export * from './ideas'
+export * from './catalogue'
+export * from './checkout'
+export * from './planning'

@@ -1,0 +1,3 @@
+export * from '../wire/accounts'
+export * from '../wire/notifications'
+export * from '../wire/uploads'

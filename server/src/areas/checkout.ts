@@ -1,0 +1,3 @@
+import type { Area } from '../lib/backend'
+
+export const checkoutArea: Area = { routes: [] }

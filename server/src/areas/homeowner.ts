@@ -1,0 +1,3 @@
+import type { Area } from '../lib/backend'
+
+export const homeownerArea: Area = { routes: [] }

@@ -1,0 +1,5 @@
+import { refuser } from '../../lib/refusal'
+import { en } from './en'
+import { th } from './th'
+
+export const refuse = refuser({ en, th })

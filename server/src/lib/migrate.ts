@@ -1,0 +1,38 @@
+import { fileURLToPath } from 'node:url'
+import { runner } from 'node-pg-migrate'
+import type { Database } from './db'
+
+const MIGRATIONS_DIR = fileURLToPath(new URL('../migrations', import.meta.url))
+const START_UP_LOCK = 72_001
+
+/** Applies the migrations not yet run, or only the next `count` of them. */
+export async function migrate(db: Database, count?: number): Promise<void> {
+  const dbClient = await db.pool.connect()
+  try {
+    await runner({
+      dbClient,
+      dir: MIGRATIONS_DIR,
+      direction: 'up',
+      count,
+      migrationsTable: 'migrations',
+      singleTransaction: true,
+      noLock: true,
+      log: () => {},
+    })
+  } finally {
+    dbClient.release()
+  }
+}
+
+/** Servers that start together take turns, so each finds the work of the last one done. */
+export async function oneServerAtATime(db: Database, work: () => Promise<void>): Promise<void> {
+  if (db.embedded) return work()
+  const holder = await db.pool.connect()
+  try {
+    await holder.query('SELECT pg_advisory_lock($1)', [START_UP_LOCK])
+    await work()
+  } finally {
+    // Closing the connection frees the lock.
+    holder.release(true)
+  }
+}

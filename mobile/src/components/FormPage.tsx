@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react'
+import { useFormState, type FieldValues } from 'react-hook-form'
+import { useLeaveGuard } from '../hooks/forms'
+import { useStack } from '../navigation/hooks'
+import { Page } from './Page'
+import type { FrameProps } from './PageFrame'
+import { SubmitButton, type Submission } from './SubmitButton'
+
+interface FormPageProps<Result> extends FrameProps {
+  children: ReactNode
+  /** Where to go after a success. Back, unless given. */
+  onDone?: (result: Result) => void
+  /** A form that keeps its own draft can be left without a question. */
+  keepsDraft?: boolean
+}
+
+/** A screen that is one form, with its button pinned below. `footer` stands above that button. */
+export function FormPage<Input extends FieldValues, Output, Result>(
+  props: FormPageProps<Result> & Submission<Input, Output, Result>,
+): ReactNode {
+  const stack = useStack()
+  const { isDirty } = useFormState({ control: props.form.control })
+  const release = useLeaveGuard(isDirty && !props.keepsDraft)
+
+  function leave(result: Result): void {
+    release()
+    if (props.onDone) props.onDone(result)
+    else stack.goBack()
+  }
+
+  return (
+    <Page
+      {...props}
+      footer={
+        <>
+          {props.footer}
+          <SubmitButton {...props} onDone={leave} />
+        </>
+      }
+    />
+  )
+}

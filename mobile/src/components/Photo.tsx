@@ -1,0 +1,59 @@
+import { pictureAt, type Picture } from '@saoek/domain'
+import { Image, type ImageStyle } from 'expo-image'
+import { memo, type ReactNode } from 'react'
+import { PixelRatio, View, type StyleProp } from 'react-native'
+import { ORIGIN } from '../lib/origin'
+import { makeStyles } from '../theme'
+import { Icon } from './Icon'
+
+/** A public picture, or an upload, which has an id. */
+export type Shown = Picture & { id?: string }
+
+interface PhotoProps {
+  picture: Shown | null | undefined
+  /** About how many points wide it is drawn, which picks the size to fetch. */
+  width: number
+  /** Left out, the picture is decoration beside its own text. */
+  label?: string
+  fit?: 'cover' | 'contain'
+  style?: StyleProp<ImageStyle>
+}
+
+// Past this a photo looks no sharper, and costs a slow connection dearly.
+const MOST_DENSITY = 2
+
+export const Photo = memo(function Photo({
+  picture,
+  width,
+  label = '',
+  fit = 'cover',
+  style,
+}: PhotoProps): ReactNode {
+  const styles = useStyles()
+  if (!picture)
+    return (
+      <View style={[styles.ground, styles.missing, style]}>
+        <Icon name="image-outline" size={Math.min(32, width / 2)} color="faint" />
+      </View>
+    )
+  const pixels = width * Math.min(PixelRatio.get(), MOST_DENSITY)
+  // An upload's link changes as it expires, so the phone keeps it under its id.
+  const cacheKey = picture.id && pictureAt(picture.id, pixels)
+  return (
+    <Image
+      source={{ uri: ORIGIN + pictureAt(picture.url, pixels), cacheKey }}
+      placeholder={picture.thumbhash ? { thumbhash: picture.thumbhash } : undefined}
+      placeholderContentFit={fit}
+      contentFit={fit}
+      recyclingKey={picture.id ?? picture.url}
+      cachePolicy="memory-disk"
+      accessibilityLabel={label}
+      style={[fit === 'cover' && styles.ground, style]}
+    />
+  )
+})
+
+const useStyles = makeStyles(({ colors }) => ({
+  ground: { backgroundColor: colors.inset },
+  missing: { alignItems: 'center', justifyContent: 'center' },
+}))

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react'
+import { ScrollView } from 'react-native'
+import { space, useContentBox, type Space } from '../theme'
+
+/** A row of chips or cards that scrolls sideways, out to the edges of a phone's page. */
+export function Rail({ children, gap = 'sm' }: { children: ReactNode; gap?: Space }): ReactNode {
+  const bleed = Math.min(useContentBox().margin, space.lg)
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={{ marginHorizontal: -bleed, flexGrow: 0 }}
+      contentContainerStyle={{ paddingHorizontal: bleed, gap: space[gap] }}
+    >
+      {children}
+    </ScrollView>
+  )
+}

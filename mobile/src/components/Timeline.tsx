@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { makeStyles, space, type ColorName } from '../theme'
+import { Icon, type IconName } from './Icon'
+import { Column } from './Layout'
+import { Text } from './Text'
+
+const MARKS = {
+  done: { name: 'checkmark-circle', color: 'green' },
+  current: { name: 'radio-button-on', color: 'blue' },
+  waiting: { name: 'alert-circle', color: 'amber' },
+  stopped: { name: 'close-circle', color: 'red' },
+  ahead: { name: 'ellipse-outline', color: 'control' },
+} satisfies Record<string, { name: IconName; color: ColorName }>
+
+export interface TimelineStep {
+  title: string
+  state: keyof typeof MARKS
+  caption?: string
+  detail?: ReactNode
+}
+
+export function Timeline({ steps }: { steps: TimelineStep[] }): ReactNode {
+  const styles = useStyles()
+  return (
+    <View role="list">
+      {steps.map(({ title, state, caption, detail }, index) => {
+        const last = index === steps.length - 1
+        return (
+          <View key={index} role="listitem" style={styles.step}>
+            <View style={styles.track}>
+              <Icon {...MARKS[state]} size={23} />
+              {!last && <View style={[styles.thread, state === 'done' && styles.passed]} />}
+            </View>
+            <Column gap="none" grow style={!last && styles.spaced}>
+              <Text strong color={state === 'ahead' ? 'second' : 'text'}>
+                {title}
+              </Text>
+              {!!caption && (
+                <Text variant="caption" color="second">
+                  {caption}
+                </Text>
+              )}
+              {detail}
+            </Column>
+          </View>
+        )
+      })}
+    </View>
+  )
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  step: { flexDirection: 'row', gap: space.md },
+  track: { alignItems: 'center' },
+  thread: { flex: 1, width: 2, borderRadius: 1, backgroundColor: colors.skeleton },
+  passed: { backgroundColor: colors.emerald },
+  spaced: { paddingBottom: space.lg },
+}))

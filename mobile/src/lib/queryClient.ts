@@ -1,0 +1,31 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query'
+import { isRefusal, messageOf } from '../api/failure'
+import { toast } from './feedback'
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    /** `stored`: `first` outlasts other answers when the phone's cache is full; `never` skips it. */
+    queryMeta: { stored?: 'first' | 'never' }
+    /** `quiet`: the caller shows the failure itself, so no toast does. */
+    mutationMeta: { quiet?: boolean }
+  }
+}
+
+export const CACHE_LIFE_MS = 21 * 24 * 60 * 60 * 1000
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: 30_000,
+      gcTime: CACHE_LIFE_MS,
+      retry: (failures, error) => failures < 1 && !isRefusal(error),
+    },
+    // A write made offline fails at once, and is not sent by surprise later.
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+  mutationCache: new MutationCache({
+    onError: (error, _input, _context, mutation) => {
+      if (!mutation.meta?.quiet) toast.problem(messageOf(error))
+    },
+  }),
+})

@@ -1,0 +1,2 @@
+export type IdeaParams = { Idea: { id: string } }
+export const ideaScreens = {}

@@ -1,0 +1,4 @@
+export * from './measures'
+export * from './palette'
+export * from './styles'
+export * from './type'

@@ -1,0 +1,22 @@
+export const en = {
+  price: 'Price',
+  unit: 'Unit',
+  comparable: 'Like for like',
+  comparableHelp: 'The price of the same amount of each, whatever the size of its pack.',
+  includes: 'Included',
+  brand: 'Brand',
+  weight: 'Weight',
+  stock: 'Stock',
+  category: 'Category',
+  inStock: 'In stock',
+  priceUnder: (price: string): string => `Under ${price}`,
+  priceFrom: (price: string): string => `${price} and over`,
+  waste: (percent: number): string => `${percent}% waste`,
+  coats: (count: number): string => (count === 1 ? '1 coat' : `${count} coats`),
+  spread: (area: string): string => `${area} m² a litre`,
+  counted: (count: string): string => `${count} in the design`,
+  working: (needed: string, size: string, unit: string, packs: string): string =>
+    `${needed}, at ${size} a ${unit}: ${packs}`,
+  mixed: (needed: string, tins: string): string => `${needed}, cheapest as ${tins}`,
+  openingsTooLarge: 'Doors and windows must be smaller than the walls',
+}

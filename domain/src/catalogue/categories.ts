@@ -43,7 +43,7 @@ export const PRODUCT_CATEGORIES: Readonly<Record<string, ProductCategory>> = {
   flooring: material('Flooring', 'พื้นไม้และไวนิล', ['colour', 'thickness_mm', 'wet_use'], ['wear_layer_mm', 'ac_class', 'size_cm', 'coverage_m2', 'length_m', 'warranty_years']),
   doors: material('Doors', 'ประตู', ['material', 'size_cm', 'colour'], ['wet_use', 'glass', 'warranty_years']),
   windows: material('Windows', 'หน้าต่าง', ['material', 'size_cm', 'colour', 'screen'], ['glass', 'warranty_years']),
-  adhesive: material('Adhesive', 'ปูนกาวและกาว', ['bond', 'max_tile_cm'], ['pack_kg', 'usage_kg_m2', 'location', 'volume_l', 'colour', 'anti_mould', 'tis']),
+  adhesive: material('Adhesive', 'กาวและปูนกาว', ['bond', 'max_tile_cm'], ['pack_kg', 'usage_kg_m2', 'location', 'volume_l', 'colour', 'anti_mould', 'tis']),
   grout: material('Grout and trim', 'ยาแนวและคิ้ว', ['colour', 'anti_mould'], ['max_joint_mm', 'pack_kg', 'material', 'length_m']),
   waterproofing: material('Waterproofing', 'กันซึม', ['pack_kg', 'location', 'colour'], ['usage_kg_m2', 'life_years']),
   boards: material('Boards and ceilings', 'ฝ้าและแผ่นบอร์ด', ['thickness_mm', 'wet_use'], ['size_cm', 'coverage_m2', 'length_m', 'colour', 'tis']),

@@ -45,16 +45,16 @@ export const ProductSort = z.enum(['relevance', 'price_asc', 'price_desc', 'comp
 export type ProductSort = z.infer<typeof ProductSort>
 
 const SearchText = optionalText(LIMITS.searchLength)
-const FacetChoice = optionalText(300).regex(/^\w+:./)
+const FacetChoice = optionalText(600)
+  .regex(/^\w+:./)
+  .transform((choice) => choice.replaceAll('%2C', ','))
 
 export const ProductQuery = PageQuery.extend({
   q: SearchText.optional(),
   kind: ProductKind.optional(),
   category: optionalText(80).optional(),
-  /** `KEY:VALUE`, repeated. Values of one key widen the list, and different keys narrow it. */
-  filter: z
-    .union([FacetChoice.transform((one) => [one]), z.array(FacetChoice).max(40)])
-    .default([]),
+  /** `KEY:VALUE,…`, with `%2C` for a value's own comma. Values of one key widen the list. */
+  filter: commaList(FacetChoice, 40).default([]),
   sort: ProductSort.default('relevance'),
   facets: QueryFlag.default(false),
 })

@@ -24,12 +24,24 @@ CREATE TABLE products (
 CREATE UNIQUE INDEX products_sku ON products (lower(sku));
 CREATE INDEX products_family ON products (family, position) WHERE family IS NOT NULL;
 
--- The tables below are worked out from products, in the transaction that changes one.
+-- The tables below are worked out from products, in the transaction that changes one. Products
+-- are never deleted, and a foreign key would keep them locked against sales for a whole import.
+
+CREATE TABLE product_index (version text NOT NULL);
+INSERT INTO product_index VALUES ('');
+
+-- A list's row as JSON, complete up to its stock.
+CREATE TABLE product_cards (
+  product_id uuid PRIMARY KEY,
+  card_en text NOT NULL,
+  card_th text NOT NULL
+) WITH (toast_tuple_target = 8160);
 
 -- What browsing and searching need to know of each product on sale.
 CREATE TABLE product_listings (
-  product_id uuid PRIMARY KEY REFERENCES products ON DELETE CASCADE,
-  position integer NOT NULL,
+  product_id uuid PRIMARY KEY,
+  -- The first of each family, then the second of each, so that a page has variety.
+  position bigint NOT NULL,
   price_band smallint NOT NULL,
   in_stock boolean NOT NULL,
   kind text NOT NULL,
@@ -74,14 +86,15 @@ CREATE TABLE product_words (word text PRIMARY KEY);
 
 -- Which products can meet a need, how much of it one pack meets, and at what cost a measure.
 CREATE TABLE product_needs (
-  product_id uuid NOT NULL REFERENCES products ON DELETE CASCADE,
+  product_id uuid NOT NULL,
+  position integer NOT NULL,
   need text NOT NULL,
   reach numeric NOT NULL,
   rate_thb numeric NOT NULL,
   PRIMARY KEY (product_id, need)
 );
 
-CREATE INDEX product_needs_rate ON product_needs (need, rate_thb, product_id);
+CREATE INDEX product_needs_rate ON product_needs (need, rate_thb, position);
 
 CREATE TABLE need_tiers (
   need text NOT NULL,

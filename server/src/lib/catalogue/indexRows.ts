@@ -1,0 +1,66 @@
+import {
+  Exact,
+  MEASURES,
+  NEEDS,
+  needsMetBy,
+  priceBandOf,
+  productCategory,
+  workOutPacks,
+  type StockedProduct,
+} from '@saoek/domain'
+import { sha256 } from '../hash'
+import { nameOf, offered } from './productRecord'
+import { productLexicon, productVector } from './productTerms'
+
+/** Raise the number when `indexRowOf` changes its answer: servers then rebuild as they start. */
+export const INDEX_VERSION = sha256(JSON.stringify([1, productLexicon.words, NEEDS]))
+
+/** Keeps prices by the m² apart from prices by the metre, with the unmeasured last. */
+const MEASURE_STEP = 1e13
+
+export interface IndexRow {
+  id: string
+  kind: string
+  category: string
+  brand: string
+  price_thb: string
+  price_band: number
+  comparable_order: string
+  spec_facets: string[]
+  terms: string
+  card_en: string
+  card_th: string
+  needs: { need: string; reach: string; rate_thb: string }[]
+}
+
+export function indexRowOf(record: StockedProduct): IndexRow {
+  const { id, kind, category, specs, priceTHB } = record
+  const product = { ...offered(record, 'en'), stock: 0 }
+  const { comparablePrice } = product
+  const measure = comparablePrice ? MEASURES.indexOf(comparablePrice.per) : MEASURES.length
+  const card = (name: string): string => JSON.stringify({ ...product, name }).slice(0, -'0}'.length)
+  return {
+    id,
+    kind,
+    category,
+    brand: record.brand ?? '',
+    price_thb: priceTHB,
+    price_band: priceBandOf(priceTHB),
+    comparable_order: Exact.min(comparablePrice?.amountTHB ?? priceTHB, MEASURE_STEP)
+      .plus(measure * MEASURE_STEP)
+      .toFixed(),
+    spec_facets: (productCategory(category)?.facets ?? [])
+      .filter((key) => specs[key])
+      .map((key) => `${key}:${specs[key]}`),
+    terms: productVector(record),
+    card_en: card(product.name),
+    card_th: card(nameOf(record, 'th')),
+    needs: (kind === 'material' ? needsMetBy(record) : []).flatMap((need) => {
+      const working = workOutPacks(record, { ...NEEDS[need].rule, amount: 1 })
+      const reach = working?.size.div(working.needed)
+      return reach
+        ? [{ need, reach: reach.toFixed(6), rate_thb: new Exact(priceTHB).div(reach).toFixed(4) }]
+        : []
+    }),
+  }
+}

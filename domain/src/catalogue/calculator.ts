@@ -11,7 +11,7 @@ import {
   type Demand,
   type Working,
 } from './packs'
-import { JOB_SURFACES, type JobFigures, type JobSurface, type MeasuredRoom } from './room'
+import { JOB_SURFACES, type JobFigures, type JobSurface, type KeptRoom } from './room'
 import { productType, type Goods } from './specs'
 import { cheapestTinMix } from './tinMix'
 
@@ -151,7 +151,7 @@ export function planJob(
 /** What the product alone comes to for a room, with the usual waste. */
 export function costForRoom(
   product: Product,
-  room: MeasuredRoom,
+  room: KeptRoom,
   surface: JobSurface,
 ): JobPart | undefined {
   const calculator = calculatorFor(product)

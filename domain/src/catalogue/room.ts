@@ -32,14 +32,14 @@ export function wallAreaOf({ widthM, depthM, heightM, openingsM2 }: RoomSizes): 
   return new Exact(widthM).plus(depthM).times(2).times(heightM).minus(openingsM2)
 }
 
-export const MeasuredRoom = RoomSizes.extend({ isWet: z.boolean() }).refine(
+export const KeptRoom = RoomSizes.extend({ isWet: z.boolean() }).refine(
   (room) => wallAreaOf(room).gt(0),
   {
     path: ['openingsM2'],
     ...saying(inBothLanguages((language) => CATALOGUE_WORDS[language].openingsTooLarge)),
   },
 )
-export type MeasuredRoom = z.output<typeof MeasuredRoom>
+export type KeptRoom = z.output<typeof KeptRoom>
 
 interface SurfaceRule {
   asks: JobFigure[]

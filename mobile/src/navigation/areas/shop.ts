@@ -1,7 +1,35 @@
+import type { ProductKind } from '@saoek/domain'
+import { CatalogueScreen } from '../../screens/productDesk/CatalogueScreen'
+import { ImportScreen } from '../../screens/productDesk/ImportScreen'
+import { ProductEditorScreen } from '../../screens/productDesk/ProductEditorScreen'
+import { CompareScreen } from '../../screens/shop/CompareScreen'
+import { ProductScreen } from '../../screens/shop/ProductScreen'
+import { SearchScreen } from '../../screens/shop/SearchScreen'
+import { ProductsScreen } from '../../screens/shop/ShopScreen'
 import type { ScreenTable } from '../screenTable'
 
-export type ShopParams = Record<never, never>
+export { ShopScreen } from '../../screens/shop/ShopScreen'
 
-export const shopScreens: ScreenTable<ShopParams> = {}
+export type ShopParams = {
+  Products: { q?: string; kind?: ProductKind; category?: string } | undefined
+  ProductSearch: { q?: string } | undefined
+  Product: { id: string }
+  Compare: undefined
+  OpsCatalogue: undefined
+  OpsProduct: { id?: string } | undefined
+  OpsImport: undefined
+}
 
-export const ShopScreen = (): null => null
+export const shopScreens: ScreenTable<ShopParams> = {
+  Products: { component: ProductsScreen, path: 'products' },
+  ProductSearch: { component: SearchScreen, path: 'search' },
+  Product: { component: ProductScreen, path: 'products/:id' },
+  Compare: { component: CompareScreen, path: 'compare' },
+  OpsCatalogue: { component: CatalogueScreen, path: 'workbench/catalogue', roles: ['ops'] },
+  OpsProduct: {
+    component: ProductEditorScreen,
+    path: 'workbench/catalogue/product',
+    roles: ['ops'],
+  },
+  OpsImport: { component: ImportScreen, path: 'workbench/catalogue/import', roles: ['ops'] },
+}

@@ -1,0 +1,49 @@
+import { productCategoryLabel, type ProductKind } from '@saoek/domain'
+import { useState, type ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { Row } from '../../components/Layout'
+import { Photo } from '../../components/Photo'
+import { Section } from '../../components/Section'
+import { Tap } from '../../components/Tap'
+import { Text } from '../../components/Text'
+import { useShelves } from '../../hooks/products'
+import { useLanguage, useWords } from '../../i18n'
+import { useStack } from '../../navigation/hooks'
+import { radius, space, useContentBox } from '../../theme'
+
+export function ShelfTiles({ kind }: { kind: ProductKind }): ReactNode {
+  const words = useWords('shop')
+  const { seeAll } = useWords('common')
+  const language = useLanguage()
+  const stack = useStack()
+  const [isWhole, setWhole] = useState(false)
+  const shelves = useShelves().data?.filter((shelf) => shelf.kind === kind) ?? []
+  const span = useContentBox(true).width + space.sm
+  const columns = Math.max(4, Math.floor(span / 105))
+  const width = Math.floor(span / columns) - space.sm
+  if (shelves.length === 0) return null
+  const toggle = { label: isWhole ? words.fewer : seeAll, onPress: () => setWhole(!isWhole) }
+  return (
+    <Section title={words.categories} action={shelves.length > 2 * columns ? toggle : undefined}>
+      <Row top wrap>
+        {shelves.slice(0, isWhole ? undefined : 2 * columns).map(({ category, picture }) => (
+          <Tap
+            key={category}
+            onPress={() => stack.push('Products', { kind, category })}
+            style={[styles.tile, { width }]}
+          >
+            <Photo picture={picture} width={80} style={styles.photo} />
+            <Text variant="tag" align="center">
+              {productCategoryLabel(category, language)}
+            </Text>
+          </Tap>
+        ))}
+      </Row>
+    </Section>
+  )
+}
+
+const styles = StyleSheet.create({
+  tile: { gap: space.xs, alignItems: 'center' },
+  photo: { width: '100%', aspectRatio: 1, borderRadius: radius.card },
+})

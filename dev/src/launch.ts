@@ -1,5 +1,5 @@
 import { networkInterfaces } from 'node:os'
-import { join, resolve } from 'node:path'
+import { resolve } from 'node:path'
 import { parseArgs } from 'node:util'
 import { readSettings, SetupError } from '@saoek/server/config/settings'
 import { createLog } from '@saoek/server/lib/log'
@@ -8,11 +8,16 @@ import { openBackend, startServer, stopOnSignal } from '@saoek/server/server'
 import { signInAt } from './client'
 import { DEV_PORT, REPOSITORY } from './places'
 import { loadSamples } from './samples'
+import { createScratchStorage } from './scratchStorage'
 import { createStandIns, STAND_IN_PATHS } from './standIns'
-import { refreshDevWebBuild } from './webBuild'
+import { devWebBuild } from './webBuild'
 
 const { values: flags } = parseArgs({
-  options: { lan: { type: 'boolean' }, 'api-only': { type: 'boolean' } },
+  options: {
+    lan: { type: 'boolean' },
+    scratch: { type: 'boolean' },
+    'api-only': { type: 'boolean' },
+  },
 })
 
 function lanAddress(): string {
@@ -23,6 +28,8 @@ function lanAddress(): string {
 }
 
 async function launch(): Promise<void> {
+  const scratch = flags.scratch ? await createScratchStorage() : undefined
+  Object.assign(process.env, scratch?.variables)
   const dataDir = resolve(REPOSITORY, process.env.DATA_DIR || '.data')
   const origin = `http://${flags.lan ? lanAddress() : 'localhost'}:${DEV_PORT}`
   const standIns = await createStandIns(dataDir, origin)
@@ -35,12 +42,12 @@ async function launch(): Promise<void> {
     PORT: DEV_PORT,
     PUBLIC_ORIGIN: origin,
     DATA_DIR: dataDir,
-    WEB_DIR: join(dataDir, 'web'),
   })
-  const [backend] = await Promise.all([
+  const [backend, webDir] = await Promise.all([
     openBackend(settings, createLog(settings.LOG_LEVEL)),
-    flags['api-only'] || refreshDevWebBuild(join(dataDir, 'web')),
+    flags['api-only'] ? undefined : devWebBuild(),
   ])
+  settings.WEB_DIR ??= webDir
   backend.payments ??= standIns.gateway
 
   let ready = false
@@ -48,7 +55,7 @@ async function launch(): Promise<void> {
     if (!ready && req.url === '/api/health') return void res.writeHead(503).end()
     return STAND_IN_PATHS.test(req.url ?? '') ? standIns.app(req, res) : app(req, res)
   })
-  stopOnSignal(server.stop)
+  stopOnSignal(() => server.stop().then(scratch?.remove))
   await oneServerAtATime(backend.db, () =>
     loadSamples({ backend, signIn: (role) => signInAt(origin, `${role}@saoek.test`) }),
   )

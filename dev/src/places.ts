@@ -1,4 +1,3 @@
-import { fileURLToPath } from 'node:url'
+export { REPOSITORY } from '../../scripts/exportApp'
 
-export const REPOSITORY = fileURLToPath(new URL('../..', import.meta.url))
 export const DEV_PORT = process.env.PORT || '4000'

@@ -27,6 +27,13 @@ export interface TestServer {
 
 const ERROR_LEVEL = '"level":50'
 
+export async function signInAs(db: Database, origin: string, who = 'homeowner'): Promise<Person> {
+  const role = Role.safeParse(who).data
+  const email = role ? `${role}-${randomUUID().slice(0, 8)}@saoek.test` : who
+  if (role && role !== 'homeowner') await grantRole(db, email, role)
+  return signInAt(origin, email)
+}
+
 /** The real server in this process, on a free port and an empty database. */
 export async function startTestServer(variables: Variables = {}): Promise<TestServer> {
   const storage = await createScratchStorage()
@@ -45,6 +52,7 @@ export async function startTestServer(variables: Variables = {}): Promise<TestSe
     if (line.includes(ERROR_LEVEL)) console.error(line)
   }
   const backend = await openBackend(settings, createLog('info', { write }))
+  backend.payments &&= standIns.gateway
   const server = await startServer(backend)
   const origin = `http://127.0.0.1:${server.port}`
 
@@ -56,12 +64,7 @@ export async function startTestServer(variables: Variables = {}): Promise<TestSe
     standIns,
     logged,
     nobody: new Client(origin),
-    async signIn(who = 'homeowner'): Promise<Person> {
-      const role = Role.safeParse(who).data
-      const email = role ? `${role}-${randomUUID().slice(0, 8)}@saoek.test` : who
-      if (role && role !== 'homeowner') await grantRole(backend.db, email, role)
-      return signInAt(origin, email)
-    },
+    signIn: (who) => signInAs(backend.db, origin, who),
     async stop(): Promise<void> {
       await server.stop()
       await standIns.stop()

@@ -48,6 +48,7 @@ export function createApp(
   const pictureFolders = areas.flatMap((area) => Object.entries(area.pictureFolders ?? {}))
   mountFiles(app, backend, new Map(pictureFolders))
   mountAppLinks(app, settings)
+  for (const area of areas) area.pages?.(app, backend)
   const webDir = settings.WEB_DIR ?? PACKAGED_WEB_DIR
   if (existsSync(webDir)) mountWebApp(app, webDir)
 

@@ -32,6 +32,8 @@ function judge({ key, card }: ChargeRequest, gatewayUrl: string): ChargeState {
 
 /** A card gateway that moves no money. The card's number decides what it does. */
 export function localGateway(ledger: Ledger, gatewayUrl: string): PaymentAdapter {
+  // A lost answer stays lost for a while, long enough to see "Confirming payment".
+  const silentUntil = new Map<string, number>()
   return {
     async charge(request): Promise<ChargeState> {
       const { card, ...facts } = request
@@ -39,10 +41,16 @@ export function localGateway(ledger: Ledger, gatewayUrl: string): PaymentAdapter
         ledger.find(request.key) ??
         ledger.write({ ...facts, state: judge(request, gatewayUrl), refundKeys: [] })
       if (card.number === TEST_CARDS.slow) await sleep(SLOW_ANSWER_MS)
-      if (card.number === TEST_CARDS.answerLostAfterCharging) throw new Error('Timed out')
+      if (card.number === TEST_CARDS.answerLostAfterCharging) {
+        silentUntil.set(request.key, Date.now() + SLOW_ANSWER_MS)
+        throw new Error('Timed out')
+      }
       return state
     },
-    lookup: async (key) => ledger.find(key)?.state ?? { status: 'not_found' },
+    async lookup(key): Promise<ChargeState> {
+      if (Date.now() < (silentUntil.get(key) ?? 0)) throw new Error('Timed out')
+      return ledger.find(key)?.state ?? { status: 'not_found' }
+    },
     async refund({ key, chargeKey }): Promise<RefundState> {
       const charge = ledger.find(chargeKey)
       if (charge?.state.status !== 'paid') throw new Error('Nothing was charged')

@@ -1,5 +1,9 @@
 import { z } from 'zod'
-import { endpoint, QueryFlag, StoredFile } from '../common'
+import { endpoint, StoredFile } from '../common'
+
+/** `photo` and `public` take photos alone. `design`, like no purpose, also takes drawings. */
+export const UploadPurpose = z.enum(['photo', 'public', 'design'])
+export type UploadPurpose = z.infer<typeof UploadPurpose>
 
 export const uploadFile = endpoint({
   method: 'post',
@@ -7,6 +11,6 @@ export const uploadFile = endpoint({
   summary: 'Store a photo or design file. It is private unless ops asks for a public picture',
   access: 'signed_in',
   upload: true,
-  query: z.object({ public: QueryFlag.default(false) }),
+  query: z.object({ purpose: UploadPurpose.optional() }),
   reply: StoredFile,
 })

@@ -1,4 +1,4 @@
-import type { Router } from 'express'
+import type { IRouter, Router } from 'express'
 import type { Settings } from '../config/settings'
 import type { Database } from './db'
 import type { FileStore } from './fileStore'
@@ -22,6 +22,8 @@ export interface Backend {
 /** One part of the product, as the server starts it. */
 export interface Area {
   routes: ((router: Router, backend: Backend) => void)[]
+  /** Pages outside the API. */
+  pages?(router: IRouter, backend: Backend): void
   /** Runs after the migrations, on one server at a time. */
   prepare?(backend: Backend): Promise<unknown>
   timed?: TimedWork[]

@@ -40,6 +40,7 @@ types.setTypeParser(builtins.INT8, Number)
 types.setTypeParser(builtins.DATE, String)
 types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTime(String(text)).toISOString())
 
+const DEADLOCK = '40P01'
 const MOST_PREPARED_STATEMENTS = 600
 const statementNames = new Map<string, string>()
 
@@ -53,14 +54,19 @@ function statementName(sql: string): string | undefined {
 function querying(client: pg.Pool | pg.PoolClient, prepare: boolean): Db['query'] {
   return (text, values, options) => {
     const name = prepare && values && !options?.replan ? statementName(text) : undefined
-    return client.query({ text, values, name })
+    return client.query<never>({ text, values, name })
   }
 }
 
-export async function openDatabase(settings: StorageSettings, log: Log): Promise<Database> {
-  const embedded = settings.DATABASE_URL
-    ? undefined
-    : await (await import('./embeddedDb')).startEmbeddedDb(settings.DATA_DIR)
+/** A `command` may share the embedded database of a running server. A second `server` may not. */
+export async function openDatabase(
+  settings: StorageSettings,
+  log: Log,
+  user: 'server' | 'command' = 'server',
+): Promise<Database> {
+  const engine = settings.DATABASE_URL ? undefined : await import('./embeddedDb')
+  const open = user === 'server' ? engine?.startEmbeddedDb : engine?.visitEmbeddedDb
+  const embedded = await open?.(settings.DATA_DIR)
   const pool = new pg.Pool({
     types,
     ...(embedded?.connection ?? {
@@ -73,9 +79,10 @@ export async function openDatabase(settings: StorageSettings, log: Log): Promise
   // A connection can drop while idle or between two queries. The next query reports it.
   pool.on('error', (error) => log.warn({ reason: error.message }, 'database connection lost'))
   pool.on('connect', (client) => client.on('error', () => {}))
+  embedded?.admitGuests(pool)
   const commits: Database['commits'] = new EventEmitter()
 
-  async function transaction<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
+  async function attempt<Result>(work: (tx: Tx) => Promise<Result>): Promise<Result> {
     const client = await pool.connect()
     const callbacks: (() => void)[] = []
     let result: Result
@@ -102,7 +109,13 @@ export async function openDatabase(settings: StorageSettings, log: Log): Promise
     pool,
     commits,
     query: querying(pool, !embedded),
-    transaction,
+    // PostgreSQL breaks a deadlock by undoing one side, which can then simply run again.
+    transaction: (work) =>
+      attempt(work).catch((error) => {
+        if (error?.code !== DEADLOCK) throw error
+        log.warn('a transaction runs again after a deadlock')
+        return attempt(work)
+      }),
     async close(): Promise<void> {
       await pool.end()
       await embedded?.stop()

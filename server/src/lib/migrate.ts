@@ -1,9 +1,22 @@
+import { readdir } from 'node:fs/promises'
+import { parse } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { runner } from 'node-pg-migrate'
-import type { Database } from './db'
+import type { Database, Db } from './db'
 
 const MIGRATIONS_DIR = fileURLToPath(new URL('../migrations', import.meta.url))
 const START_UP_LOCK = 72_001
+
+export async function knownMigrations(): Promise<string[]> {
+  return (await readdir(MIGRATIONS_DIR)).map((file) => parse(file).name).sort()
+}
+
+export async function appliedMigrations(db: Db): Promise<string[]> {
+  const { rowCount } = await db.query(`SELECT 1 WHERE to_regclass('migrations') IS NOT NULL`)
+  if (!rowCount) return []
+  const { rows } = await db.query<{ name: string }>('SELECT name FROM migrations ORDER BY name')
+  return rows.map(({ name }) => name)
+}
 
 /** Applies the migrations not yet run, or only the next `count` of them. */
 export async function migrate(db: Database, count?: number): Promise<void> {

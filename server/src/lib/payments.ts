@@ -1,7 +1,9 @@
 import { pathToFileURL } from 'node:url'
 import { DeclineReason, type Baht } from '@saoek/domain'
+import pTimeout, { TimeoutError } from 'p-timeout'
 import { z } from 'zod'
 import { SetupError } from '../config/settings'
+import type { Backend } from './backend'
 
 export interface ChargeRequest {
   /** The same key must never be charged twice. */
@@ -50,4 +52,23 @@ export async function loadPaymentAdapter(path: string): Promise<PaymentAdapter> 
   const missing = ['charge', 'lookup', 'refund'].filter((name) => !adapter?.[name])
   if (missing.length === 0) return adapter
   throw new SetupError(`PAYMENT_ADAPTER's default export lacks: ${missing.join(', ')}`)
+}
+
+/** Why there is no answer: the adapter threw or gave nonsense, or it is still waiting for one. */
+export type NoAnswer = 'failed' | 'timed_out'
+
+/** Calls the adapter under a time limit. Its errors may quote the card, so only their kind is logged. */
+export async function askGateway<Answer>(
+  { payments, settings, log }: Pick<Backend, 'payments' | 'settings' | 'log'>,
+  shape: z.ZodType<Answer>,
+  question: (adapter: PaymentAdapter) => Promise<unknown>,
+): Promise<Answer | NoAnswer> {
+  if (!payments) return 'failed'
+  try {
+    const milliseconds = settings.PAYMENT_TIMEOUT_SECONDS * 1000
+    return shape.parse(await pTimeout(Promise.resolve(question(payments)), { milliseconds }))
+  } catch (error) {
+    log.warn({ kind: Object(error).constructor?.name }, 'the payment adapter gave no answer')
+    return error instanceof TimeoutError ? 'timed_out' : 'failed'
+  }
 }

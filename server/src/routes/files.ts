@@ -19,8 +19,9 @@ export function uploadRoutes(router: Router, backend: Backend): void {
     router,
     uploadFile,
     ({ account, query, file }) => {
-      if (query.public && account.role !== 'ops') throw refuse(403, 'wrong_role')
-      return storeFile(backend, file, { ownerId: account.id, isPublic: query.public })
+      const isPublic = query.purpose === 'public'
+      if (isPublic && account.role !== 'ops') throw refuse(403, 'wrong_role')
+      return storeFile(backend, file, { ownerId: account.id, isPublic }, query.purpose === 'photo')
     },
     { mostUploadBytes: LIMITS.designFileBytes },
   )

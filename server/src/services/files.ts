@@ -31,8 +31,9 @@ export async function storeFile(
   { db, files }: FileAccess,
   upload: ReceivedFile,
   holder: Pick<FileRow, 'ownerId' | 'isPublic'>,
+  photoOnly = false,
 ): Promise<StoredFile> {
-  const accepted = holder.isPublic ? PHOTO_KINDS : [...PHOTO_KINDS, ...DESIGN_KINDS]
+  const accepted = holder.isPublic || photoOnly ? PHOTO_KINDS : [...PHOTO_KINDS, ...DESIGN_KINDS]
   const { isPhoto, mediaType } = await identifyFile(upload, accepted)
   const bytes = isPhoto ? await cleanPhoto(upload) : upload.bytes
   const row: FileRow = {

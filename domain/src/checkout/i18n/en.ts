@@ -1,0 +1,31 @@
+export const en = {
+  cardNumber: 'Check the card number',
+  expiry: 'Enter the month and year, such as 08/29',
+  expired: 'This card has expired',
+  cvc: 'Enter the 3 or 4 digits on the card',
+  postcode: 'Enter a postcode of 5 digits',
+  taxId: 'Check the 13-digit tax ID',
+  branch: 'Enter up to 5 digits. Head office is 00000',
+  statuses: {
+    pending_payment: 'Awaiting payment',
+    paid: 'Paid',
+    shipped: 'Shipped',
+    delivered: 'Delivered',
+    cancelled: 'Cancelled',
+    refunded: 'Refunded',
+  },
+  declines: {
+    declined: 'Your bank declined this card. Try another card, or ask your bank why.',
+    insufficient_funds: 'This card does not have enough credit left. Try another card.',
+    expired_card: 'Your bank says that this card has expired. Try another card.',
+    incorrect_cvc: 'The security code did not match. Check it and try again.',
+    confirmation_failed: 'The payment was not confirmed on your bank’s page.',
+  },
+  cancellations: {
+    buyer: 'You cancelled this order.',
+    staff: 'The shop cancelled this order.',
+    declined: 'The card was declined, and nothing was charged.',
+    expired: 'It was not paid within 30 minutes.',
+    replaced: 'A newer order took its place.',
+  },
+}

@@ -1,0 +1,117 @@
+import { AddressForm, digitsOf, formatPhone, type Address, type ThaiPlace } from '@saoek/domain'
+import { useState, type ReactNode } from 'react'
+import { useController, useFormState } from 'react-hook-form'
+import { FormText } from '../../components/FormFields'
+import { Row } from '../../components/Layout'
+import { Sheet } from '../../components/Sheet'
+import { SubmitButton } from '../../components/SubmitButton'
+import { Toggle } from '../../components/Toggle'
+import { useSaveAddress } from '../../hooks/addresses'
+import { useCheckedForm } from '../../hooks/forms'
+import { useProfile } from '../../hooks/profile'
+import { useWords } from '../../i18n'
+import { PlaceMatches } from './PlaceMatches'
+
+interface AddressSheetProps {
+  /** Left out, a new one is added. */
+  address?: Address
+  onClose: (saved?: Address) => void
+}
+
+const BLANK = {
+  line: '',
+  subdistrict: '',
+  district: '',
+  province: '',
+  postcode: '',
+  note: '',
+  isDefault: false,
+}
+
+export function AddressSheet({ address, onClose }: AddressSheetProps): ReactNode {
+  const words = useWords('addresses')
+  const { displayName, phone } = useProfile()
+  const start = address ?? { ...BLANK, label: words.home, recipient: displayName, phone }
+  const form = useCheckedForm(AddressForm, { ...start, phone: formatPhone(start.phone) })
+  const { control } = form
+  const { isDirty } = useFormState({ control })
+  const {
+    field: { value: isDefault, onChange: setDefault },
+  } = useController({ control, name: 'isDefault' })
+  const change = useSaveAddress(address?.id)
+  const [sought, setSought] = useState('')
+  const { fields } = words
+
+  function fillIn(place: ThaiPlace): void {
+    for (const [name, value] of Object.entries(place)) {
+      if (value)
+        form.setValue(name as keyof ThaiPlace, value, { shouldDirty: true, shouldValidate: true })
+    }
+    setSought('')
+    form.setFocus(place.postcode ? 'line' : 'postcode')
+  }
+
+  return (
+    <Sheet
+      title={address ? words.edit : words.add}
+      unsaved={isDirty}
+      onClose={onClose}
+      footer={<SubmitButton form={form} change={change} onDone={onClose} />}
+    >
+      <Row top gap="md">
+        <FormText
+          grow
+          control={control}
+          name="postcode"
+          label={fields.postcode}
+          inputMode="numeric"
+          autoComplete="postal-code"
+          tidy={(typed) => digitsOf(typed).slice(0, 5)}
+          onChangeText={setSought}
+        />
+        <FormText
+          grow
+          control={control}
+          name="subdistrict"
+          label={fields.subdistrict}
+          autoCorrect={false}
+          onChangeText={setSought}
+        />
+      </Row>
+      <PlaceMatches typed={sought} onPick={fillIn} />
+      <Row top gap="md">
+        <FormText grow control={control} name="district" label={fields.district} />
+        <FormText grow control={control} name="province" label={fields.province} />
+      </Row>
+      <FormText control={control} name="line" label={fields.line} autoComplete="street-address" />
+      <Row top gap="md">
+        <FormText
+          grow
+          control={control}
+          name="recipient"
+          label={fields.recipient}
+          autoComplete="name"
+        />
+        <FormText
+          grow
+          control={control}
+          name="phone"
+          label={fields.phone}
+          inputMode="tel"
+          autoComplete="tel"
+        />
+      </Row>
+      <FormText
+        control={control}
+        name="note"
+        label={fields.note}
+        placeholder={words.noteExample}
+        optional
+      />
+      <FormText control={control} name="label" label={fields.label} />
+      {!address?.isDefault && (
+        <Toggle label={words.useAsDefault} value={!!isDefault} onChange={setDefault} />
+      )}
+    </Sheet>
+  )
+}

@@ -1,1 +1,7 @@
-export {}
+export * from '../wire/ideas'
+export * from '../wire/savedIdeas'
+export * from './cost'
+export * from './factLines'
+export * from './i18n'
+export * from './planLayers'
+export * from './plot'

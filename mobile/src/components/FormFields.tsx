@@ -2,8 +2,9 @@ import type { ReactNode } from 'react'
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form'
 import { Choices, type ChoicesProps } from './Choices'
 import { TextField, type TextFieldProps } from './TextField'
+import { Toggle } from './Toggle'
 
-interface Bound<Input extends FieldValues, Output> {
+export interface Bound<Input extends FieldValues, Output> {
   control: Control<Input, unknown, Output>
   name: Path<Input>
 }
@@ -43,4 +44,14 @@ export function FormChoices<Input extends FieldValues, Output>(
     fieldState,
   } = useController({ control, name })
   return <Choices {...rest} value={value} onChange={onChange} error={fieldState.error?.message} />
+}
+
+/** A `Toggle` bound to a form. */
+export function FormToggle<Input extends FieldValues, Output>({
+  control,
+  name,
+  label,
+}: Bound<Input, Output> & { label: string }): ReactNode {
+  const { value, onChange } = useController({ control, name }).field
+  return <Toggle label={label} value={!!value} onChange={onChange} />
 }

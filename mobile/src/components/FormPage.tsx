@@ -7,7 +7,8 @@ import type { FrameProps } from './PageFrame'
 import { SubmitButton, type Submission } from './SubmitButton'
 
 interface FormPageProps<Result> extends FrameProps {
-  children: ReactNode
+  /** A function is given how to leave without the question, as after deleting the record. */
+  children: ReactNode | ((leave: (result: Result) => void) => ReactNode)
   /** Where to go after a success. Back, unless given. */
   onDone?: (result: Result) => void
   /** A form that keeps its own draft can be left without a question. */
@@ -37,6 +38,8 @@ export function FormPage<Input extends FieldValues, Output, Result>(
           <SubmitButton {...props} onDone={leave} />
         </>
       }
-    />
+    >
+      {typeof props.children === 'function' ? props.children(leave) : props.children}
+    </Page>
   )
 }

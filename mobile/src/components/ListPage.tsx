@@ -1,4 +1,9 @@
-import { AnimatedFlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list'
+import {
+  AnimatedFlashList,
+  type FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list'
 import {
   useCallback,
   useEffect,
@@ -34,6 +39,8 @@ interface ListPageProps<T> extends FrameProps {
   /** The list returns to its top when this changes, as with another filter. */
   resetKey?: string
 }
+
+const List = AnimatedFlashList as unknown as typeof FlashList
 
 const HALF_GAP = space.md / 2
 const KEEP_OFFSET = { disabled: true }
@@ -100,7 +107,7 @@ export function ListPage<T extends { id: string }>(props: ListPageProps<T>): Rea
         </Animated.View>
       )}
       <View style={[styles.list, !!pinned && !topHeight && styles.unmeasured]}>
-        <AnimatedFlashList
+        <List
           {...scrollProps}
           ref={list}
           data={items}

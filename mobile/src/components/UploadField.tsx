@@ -12,7 +12,7 @@ import { ProgressBar } from './ProgressBar'
 import { RoundButton } from './RoundButton'
 import { Text } from './Text'
 
-interface UploadFieldProps extends LabelledProps {
+export interface UploadFieldProps extends LabelledProps {
   files: StoredFile[]
   onChange: (files: StoredFile[]) => void
   /** Tells the form to hold its submit button while a file is on its way. */

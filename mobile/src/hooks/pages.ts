@@ -16,7 +16,12 @@ interface PagesOptions {
   meta?: QueryMeta
   /** Leaves the last list on screen while another key's loads. */
   keepPrevious?: boolean
+  refetchInterval?: number
+  staleTime?: number
 }
+
+/** No event tells staff of new work, so their queues look for it. */
+export const STAFF_QUEUE: PagesOptions = { refetchInterval: 20_000, staleTime: 0 }
 
 export function usePages<P extends PageOf<unknown>>(
   queryKey: QueryKey,

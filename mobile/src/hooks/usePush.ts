@@ -7,7 +7,7 @@ import { rootNavigation } from '../navigation/hooks'
 import { openNotification } from './notifications'
 
 function isOnScreen({ targetId }: InboxNotification): boolean {
-  return Object.values(rootNavigation.getCurrentRoute()?.params ?? {}).includes(targetId)
+  return Object.values<unknown>(rootNavigation.getCurrentRoute()?.params ?? {}).includes(targetId)
 }
 
 async function listen(): Promise<(() => void) | undefined> {

@@ -29,3 +29,9 @@ export const queryClient = new QueryClient({
     },
   }),
 })
+
+/** For a record whose file links expire: it is read again before they do. */
+export const WITH_SIGNED_LINKS = { refetchInterval: 5 * 60 * 1000, staleTime: 0 }
+
+/** For a record that fills a form, which must not open on an old copy. */
+export const UNCACHED = { gcTime: 0, meta: { stored: 'never' } } as const

@@ -1,8 +1,12 @@
 import { useEffect, type ReactNode } from 'react'
+import { useBudgetPlans, useRates } from '../hooks/budget'
 import { useConfig } from '../hooks/config'
+import { useJobs } from '../hooks/jobs'
+import { useChatEvents } from '../hooks/messages'
 import { ProfileContext, useFreshProfile } from '../hooks/profile'
 import { useLiveUpdates } from '../hooks/useLiveUpdates'
 import { usePush } from '../hooks/usePush'
+import { useUnsentSync } from '../hooks/useUnsentSync'
 import { startCrashReports } from '../lib/crashReports'
 import { SignInScreen } from '../screens/auth/SignInScreen'
 import { useSession } from '../store/session'
@@ -12,7 +16,13 @@ import { RootNavigator } from './RootNavigator'
 function Background(): null {
   useFreshProfile()
   useLiveUpdates()
+  useChatEvents()
+  useUnsentSync()
   usePush()
+  // Read now, so that the planner and Projects work on a building site with no signal.
+  useRates()
+  useBudgetPlans()
+  useJobs()
   return null
 }
 

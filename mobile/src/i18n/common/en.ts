@@ -16,6 +16,7 @@ export const en = {
   edit: 'Edit',
   delete: 'Delete',
   remove: 'Remove',
+  keep: 'Keep it',
   undo: 'Undo',
   done: 'Done',
   clear: 'Clear',

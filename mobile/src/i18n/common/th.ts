@@ -18,6 +18,7 @@ export const th: typeof en = {
   edit: 'แก้ไข',
   delete: 'ลบ',
   remove: 'นำออก',
+  keep: 'เก็บไว้',
   undo: 'เลิกทำ',
   done: 'เสร็จ',
   clear: 'ล้าง',

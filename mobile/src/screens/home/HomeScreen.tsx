@@ -19,6 +19,7 @@ import { useStack } from '../../navigation/hooks'
 import { makeStyles, radius, space, useContentBox } from '../../theme'
 import { NotificationRow } from '../notifications/NotificationRow'
 import { Greeting } from './Greeting'
+import { HousePicks } from './HousePicks'
 import { Shortcuts } from './Shortcuts'
 
 function LightStatusBar(): ReactNode {
@@ -67,6 +68,7 @@ export function HomeScreen(): ReactNode {
         </View>
         <View style={[styles.page, sides, { paddingBottom: useEndRoom(false) }]}>
           <Shortcuts />
+          <HousePicks />
           <LatestNotifications />
         </View>
       </Animated.ScrollView>

@@ -1,0 +1,26 @@
+export const en = {
+  caption: 'Operations',
+  queues: 'Queues',
+  editors: 'Catalogue and settings',
+  tools: {
+    OpsOrders: { label: 'Orders', hint: 'Ship, deliver and refund' },
+    OpsJobs: { label: 'Jobs', hint: 'Quotes, milestones and site photos' },
+    OpsLoans: { label: 'Loan desk', hint: 'Record the lender’s decisions' },
+    OpsRedemptions: { label: 'Redemptions', hint: 'Rewards to hand over' },
+    OpsCatalogue: { label: 'Catalogue', hint: 'Products, services, import and export' },
+    OpsIdeas: { label: 'Idea library', hint: 'Add, edit and unpublish' },
+    OpsRewards: { label: 'Rewards', hint: 'What points can buy' },
+    OpsDelivery: { label: 'Delivery fees', hint: 'By zone and weight' },
+    OpsRates: { label: 'Rate table', hint: 'Building cost a square metre' },
+    OpsPromotion: { label: 'Send a promotion', hint: 'To every homeowner’s inbox' },
+  },
+  promotion: {
+    titleTh: 'Title in Thai',
+    bodyTh: 'Message in Thai',
+    titleEn: 'Title in English',
+    bodyEn: 'Message in English',
+    warning: 'It goes to every homeowner at once, and cannot be taken back.',
+    send: 'Send to all homeowners',
+    sent: 'Promotion sent',
+  },
+}

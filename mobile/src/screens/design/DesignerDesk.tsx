@@ -1,0 +1,24 @@
+import type { DesignQueue } from '@saoek/domain'
+import { useState, type ReactNode } from 'react'
+import { ListPage } from '../../components/ListPage'
+import { Notice } from '../../components/Notice'
+import { Segments } from '../../components/Segments'
+import { useDesignQueue } from '../../hooks/designRequests'
+import { useWords } from '../../i18n'
+import { RequestCard } from './RequestCard'
+
+export function DesignerDesk({ title }: { title: string }): ReactNode {
+  const { desk: words } = useWords('design')
+  const [queue, setQueue] = useState<DesignQueue>('waiting')
+  return (
+    <ListPage
+      title={title}
+      caption={words.caption}
+      captionIcon="color-palette-outline"
+      header={<Segments options={words.queues} value={queue} onChange={setQueue} />}
+      query={useDesignQueue(queue)}
+      renderItem={(request) => <RequestCard request={request} />}
+      empty={<Notice icon="checkmark-done-outline" title={words.empty} />}
+    />
+  )
+}

@@ -1,0 +1,22 @@
+import type { LoanStatus } from '@saoek/domain'
+import { useState, type ReactNode } from 'react'
+import { ListPage } from '../../components/ListPage'
+import { Notice } from '../../components/Notice'
+import { StatusFilter } from '../../components/StatusFilter'
+import { useLoanQueue } from '../../hooks/loans'
+import { useWords } from '../../i18n'
+import { LoanCard } from './LoanCard'
+
+export function LoanDeskScreen(): ReactNode {
+  const { desk: words, statuses } = useWords('loans')
+  const [status, setStatus] = useState<LoanStatus>()
+  return (
+    <ListPage
+      title={words.title}
+      header={<StatusFilter statuses={statuses} value={status} onChange={setStatus} />}
+      query={useLoanQueue(status)}
+      renderItem={(loan) => <LoanCard loan={loan} />}
+      empty={<Notice icon="wallet-outline" title={words.empty} />}
+    />
+  )
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react'
+import { Button } from '../../components/Button'
+import { ListPage } from '../../components/ListPage'
+import { Notice } from '../../components/Notice'
+import { useLoans } from '../../hooks/loans'
+import { useWords } from '../../i18n'
+import type { RouteProps } from '../../navigation/routes'
+import { LoanCard } from './LoanCard'
+
+export function LoansScreen({ navigation }: RouteProps<'Loans'>): ReactNode {
+  const words = useWords('loans')
+  return (
+    <ListPage
+      title={words.title}
+      caption={words.caption}
+      captionIcon="wallet-outline"
+      query={useLoans()}
+      renderItem={(loan) => <LoanCard loan={loan} />}
+      empty={<Notice icon="wallet-outline" title={words.emptyTitle} body={words.emptyBody} />}
+      footer={<Button label={words.start} onPress={() => navigation.navigate('NewLoan')} />}
+    />
+  )
+}

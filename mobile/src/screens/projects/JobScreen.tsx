@@ -1,0 +1,66 @@
+import { formatMoment, type Job } from '@saoek/domain'
+import type { ReactNode } from 'react'
+import { Banner } from '../../components/Banner'
+import { Card } from '../../components/Card'
+import { ContactLine } from '../../components/ContactLine'
+import { DangerLink } from '../../components/DangerLink'
+import { Fetched } from '../../components/Fetched'
+import { Line } from '../../components/Line'
+import { Page } from '../../components/Page'
+import { Section } from '../../components/Section'
+import { Text } from '../../components/Text'
+import { useCancelJob, useJob } from '../../hooks/jobs'
+import { useProfile } from '../../hooks/profile'
+import { useLanguage, useWords } from '../../i18n'
+import { useStack } from '../../navigation/hooks'
+import type { RouteProps } from '../../navigation/routes'
+import { QuoteCard } from '../design/QuoteCard'
+import { JobCard } from './JobCard'
+import { JobControls } from './JobControls'
+import { Milestones } from './Milestones'
+
+function JobDetail({ job }: { job: Job }): ReactNode {
+  const words = useWords('projects')
+  const { navigate } = useStack()
+  const cancellation = useCancelJob(job.id)
+  const editable = useProfile().role === 'ops' && job.status !== 'cancelled'
+  const requested = job.status === 'requested'
+  return (
+    <>
+      <JobCard job={job} />
+      {editable && <JobControls job={job} />}
+      {!editable && requested && !job.quoteTHB && (
+        <Banner icon="time-outline" message={words.awaitingQuote} />
+      )}
+      {!!job.staffNote && (
+        <Banner icon="chatbox-ellipses-outline" title={words.staffNote} message={job.staffNote} />
+      )}
+      <QuoteCard
+        work={job}
+        paid={job.paid}
+        onAccept={() => navigate('Checkout', { jobId: job.id })}
+      />
+      <Milestones job={job} editable={editable} />
+      <Section title={words.details}>
+        <Card>
+          <ContactLine label={words.customer} record={job} />
+          <Line label={words.requestedOn} value={formatMoment(job.createdAt, useLanguage())} />
+          <Line label={words.address} value={job.address} />
+          {!!job.notes && <Text selectable>{job.notes}</Text>}
+        </Card>
+      </Section>
+      {!job.orderId && (requested || editable) && (
+        <DangerLink label={words.cancel} question={words.cancelTitle} change={cancellation} />
+      )}
+    </>
+  )
+}
+
+export function JobScreen({ route }: RouteProps<'Job'>): ReactNode {
+  const query = useJob(route.params.id)
+  return (
+    <Page title={useWords('projects').project} onRefresh={query.refetch}>
+      <Fetched query={query}>{(job) => <JobDetail job={job} />}</Fetched>
+    </Page>
+  )
+}

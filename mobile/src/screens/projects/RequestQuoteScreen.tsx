@@ -1,0 +1,72 @@
+import { formatAddress, JobRequestForm, JobType, type Product } from '@saoek/domain'
+import type { ReactNode } from 'react'
+import { Banner } from '../../components/Banner'
+import { Card } from '../../components/Card'
+import { Chip } from '../../components/Chip'
+import { ChipCloud } from '../../components/Choices'
+import { FetchedScreen } from '../../components/FetchedScreen'
+import { FormChoices, FormText } from '../../components/FormFields'
+import { FormPage } from '../../components/FormPage'
+import { useAddresses } from '../../hooks/addresses'
+import { useCheckedForm } from '../../hooks/forms'
+import { useRequestJob } from '../../hooks/jobs'
+import { useProduct } from '../../hooks/products'
+import { useWords } from '../../i18n'
+import { useStack } from '../../navigation/hooks'
+import type { RouteProps } from '../../navigation/routes'
+
+function QuoteRequest({ service }: { service: Product }): ReactNode {
+  const words = useWords('projects')
+  const { jobTypes } = useWords('common')
+  const stack = useStack()
+  const addresses = useAddresses().data ?? []
+  const form = useCheckedForm(JobRequestForm, {
+    productId: service.id,
+    type: JobType.catch('repair').parse(service.category),
+    address: '',
+    notes: '',
+  })
+  const { control } = form
+  return (
+    <FormPage
+      title={words.requestQuote}
+      caption={service.name}
+      captionIcon="construct-outline"
+      form={form}
+      change={useRequestJob()}
+      submitLabel={words.requestQuote}
+      doneMessage={words.requested}
+      onDone={({ id }) => stack.replace('Job', { id })}
+    >
+      <Card>
+        <FormChoices control={control} name="type" label={words.type} options={jobTypes} />
+        <FormText control={control} name="address" label={words.address} multiline />
+        <ChipCloud>
+          {addresses.map((address) => (
+            <Chip
+              key={address.id}
+              icon="location-outline"
+              label={address.label}
+              onPress={() =>
+                form.setValue('address', formatAddress(address), { shouldValidate: true })
+              }
+            />
+          ))}
+        </ChipCloud>
+        <FormText control={control} name="notes" label={words.notes} multiline optional />
+      </Card>
+      <Banner message={words.noCharge} />
+    </FormPage>
+  )
+}
+
+export function RequestQuoteScreen({ route }: RouteProps<'RequestQuote'>): ReactNode {
+  return (
+    <FetchedScreen
+      title={useWords('projects').requestQuote}
+      query={useProduct(route.params.productId)}
+    >
+      {(service) => <QuoteRequest service={service} />}
+    </FetchedScreen>
+  )
+}

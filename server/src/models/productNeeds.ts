@@ -1,13 +1,6 @@
-import type { Language, NeedId, Product } from '@saoek/domain'
+import type { Language, MaterialOffers, NeedId, Product } from '@saoek/domain'
 import type { Db } from '../lib/db'
 import { cardSql, findCards } from './productListings'
-
-export interface Matches {
-  /** For each need that the shop can meet, a product's id in each tier. */
-  picks: Partial<Record<NeedId, string[]>>
-  /** Those products, and the other tins of any paint or waterproofing among them. */
-  products: Product[]
-}
 
 /** The product nearest a tier's cost, on one side of it, whose stock passes a test. */
 const nearest = (side: '>=' | '<', stockTest: string): string => `(
@@ -21,13 +14,16 @@ const BEST_STOCKED = ['* n.reach >= wanted.amount', '> 0', 'IS NOT NULL'].flatMa
   nearest('<', test),
 ])
 
-/** Prefers a product with enough in stock for the amount, then one with any. */
+/**
+ * Prefers a product with enough in stock for the amount, then one with any. Paint and
+ * waterproofing come with their other sizes of tin.
+ */
 export async function matchNeeds(
   db: Db,
-  amounts: Map<NeedId, string>,
+  amounts: Map<NeedId, number>,
   language: Language,
-): Promise<Matches> {
-  const { rows } = await db.query<{ picks: Matches['picks'] | null; cards: string | null }>(
+): Promise<MaterialOffers> {
+  const { rows } = await db.query<{ picks: MaterialOffers['picks'] | null; cards: string | null }>(
     `WITH picks AS MATERIALIZED (
        SELECT need, tier.tier, coalesce(${BEST_STOCKED}) AS id
        FROM unnest($1::text[], $2::numeric[]) AS wanted (need, amount) JOIN need_tiers tier USING (need)

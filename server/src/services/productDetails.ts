@@ -64,7 +64,7 @@ async function companionsFor(
   const needs = companionsOf(product).map(({ need }) => need)
   const { picks, products } = await matchNeeds(
     db,
-    new Map(needs.map((need) => [need, '1'])),
+    new Map(needs.map((need) => [need, 1])),
     language,
   )
   const offers: RelatedProducts['goesWith'] = []

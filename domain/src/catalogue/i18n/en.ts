@@ -19,4 +19,25 @@ export const en = {
     `${needed}, at ${size} a ${unit}: ${packs}`,
   mixed: (needed: string, tins: string): string => `${needed}, cheapest as ${tins}`,
   openingsTooLarge: 'Doors and windows must be smaller than the walls',
+  glazed: (count: number, area: string, sets: string): string =>
+    `${count === 1 ? '1 opening' : `${count} openings`} of ${area} in all, in ready-made sizes: ${sets}`,
+  stages: {
+    walls: 'Walls',
+    roof: 'Roof',
+    openings: 'Doors and windows',
+    ceilings: 'Ceilings',
+    floors: 'Floors and tiling',
+    paint: 'Paint',
+    fixtures: 'Sanitary ware',
+    garden: 'Outdoors',
+  },
+  lineStates: {
+    not_sold: 'Not sold here',
+    no_coverage: 'No coverage figure: enter a quantity',
+    replaced: 'Replaces a product that is no longer sold',
+    repacked: 'The pack has changed, so the quantity is new',
+  },
+  scopeTitle: 'This is not the cost of building',
+  scope:
+    'It counts the materials for walls, roof covering, doors, windows, ceilings, floors, paint, sanitary ware and paving that this design has. Structure, foundations, stairs, wiring, pipe runs, cabinets, pools, planting and labour are left out: they need an engineer or a contractor.',
 }

@@ -120,7 +120,7 @@ export const en = {
     goesWith: 'Goes with it',
     alternatives: 'Alternatives',
     installer: 'Have it installed',
-    designs: 'Designs that use it',
+    designs: 'Designs that can use it',
     add: 'Add to cart',
     inCart: (count: string): string => `${count} in your cart`,
     quote: 'Request quote',

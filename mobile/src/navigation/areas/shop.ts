@@ -1,4 +1,7 @@
 import type { ProductKind } from '@saoek/domain'
+import { MaterialListsScreen } from '../../screens/materials/MaterialListsScreen'
+import { IdeaMaterialsScreen, MaterialListScreen } from '../../screens/materials/MaterialsScreen'
+import { SwapScreen } from '../../screens/materials/SwapScreen'
 import { CatalogueScreen } from '../../screens/productDesk/CatalogueScreen'
 import { ImportScreen } from '../../screens/productDesk/ImportScreen'
 import { ProductEditorScreen } from '../../screens/productDesk/ProductEditorScreen'
@@ -15,6 +18,10 @@ export type ShopParams = {
   ProductSearch: { q?: string } | undefined
   Product: { id: string }
   Compare: undefined
+  IdeaMaterials: { id: string }
+  MaterialLists: undefined
+  MaterialList: { id: string }
+  MaterialSwap: { kind: 'idea' | 'list'; id: string; line: string }
   OpsCatalogue: undefined
   OpsProduct: { id?: string } | undefined
   OpsImport: undefined
@@ -25,6 +32,10 @@ export const shopScreens: ScreenTable<ShopParams> = {
   ProductSearch: { component: SearchScreen, path: 'search' },
   Product: { component: ProductScreen, path: 'products/:id' },
   Compare: { component: CompareScreen, path: 'compare' },
+  IdeaMaterials: { component: IdeaMaterialsScreen, path: 'ideas/:id/materials' },
+  MaterialLists: { component: MaterialListsScreen, path: 'material-lists' },
+  MaterialList: { component: MaterialListScreen, path: 'material-lists/:id' },
+  MaterialSwap: { component: SwapScreen, path: 'swap/:kind/:id' },
   OpsCatalogue: { component: CatalogueScreen, path: 'workbench/catalogue', roles: ['ops'] },
   OpsProduct: {
     component: ProductEditorScreen,

@@ -12,11 +12,13 @@ import { Section } from '../../components/Section'
 import { Tag } from '../../components/Tag'
 import { Text } from '../../components/Text'
 import { useQtyInCart } from '../../hooks/cart'
+import { useIdeasUsing } from '../../hooks/materials'
 import { useProduct, useRelatedProducts } from '../../hooks/products'
 import { useWords } from '../../i18n'
 import { shareLink } from '../../lib/shareLink'
 import type { RouteProps } from '../../navigation/routes'
 import { useShop } from '../../store/shop'
+import { IdeaRail } from '../ideas/IdeaRail'
 import { BuyBar } from './BuyBar'
 import { CartButton } from './CartButton'
 import { CompareTick } from './CompareTick'
@@ -82,6 +84,18 @@ function Related({ goesWith, installer, alternatives }: RelatedProducts): ReactN
   )
 }
 
+function Designs({ product }: { product: Product }): ReactNode {
+  const words = useWords('shop').detail
+  const ideas = useIdeasUsing(product).data ?? []
+  return (
+    ideas.length > 0 && (
+      <Section title={words.designs}>
+        <IdeaRail ideas={ideas} />
+      </Section>
+    )
+  )
+}
+
 function Particulars({ product }: { product: Product }): ReactNode {
   const words = useWords('shop').job
   const related = useRelatedProducts(product).data
@@ -104,6 +118,7 @@ function Particulars({ product }: { product: Product }): ReactNode {
       {related && (
         <AfterFirstPaint>
           <Related {...related} />
+          <Designs product={product} />
         </AfterFirstPaint>
       )}
       {isCalculating && <JobSheet product={product} onClose={() => setCalculating(false)} />}

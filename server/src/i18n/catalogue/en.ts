@@ -2,6 +2,7 @@ import type { Bilingual } from '@saoek/domain'
 
 export const en = {
   refusals: {
+    material_list_not_found: 'This list could not be found',
     product_not_found: 'This product is no longer sold',
     compare_too_many: 'Compare up to 4 items',
     compare_too_few: 'Choose at least 2 items to compare',
@@ -35,4 +36,21 @@ export const en = {
       'A spreadsheet seems to have turned this SKU into a number. Format the column as text',
   },
   repeatedSku: (row: number): string => `This SKU is also on row ${row}`,
+  materialFile: {
+    pricedOn: (tier: string, day: string): string =>
+      `Materials list · ${tier} · prices of ${day}, with VAT`,
+    tiers: { basic: 'Basic', standard: 'Standard', premium: 'Premium' },
+    total: 'Materials total',
+    columns: {
+      stage: 'Stage',
+      sku: 'SKU',
+      name: 'Item',
+      qty: 'Quantity',
+      unit: 'Unit',
+      price: 'Unit price',
+      total: 'Amount',
+      basis: 'Working',
+      note: 'Note',
+    },
+  },
 }

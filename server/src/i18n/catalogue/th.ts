@@ -2,6 +2,7 @@ import type { en } from './en'
 
 export const th: typeof en = {
   refusals: {
+    material_list_not_found: 'ไม่พบรายการวัสดุนี้',
     product_not_found: 'สินค้านี้ไม่มีจำหน่ายแล้ว',
     compare_too_many: 'เปรียบเทียบได้สูงสุด 4 รายการ',
     compare_too_few: 'เลือกอย่างน้อย 2 รายการเพื่อเปรียบเทียบ',
@@ -31,4 +32,20 @@ export const th: typeof en = {
     mangledSku: 'รหัสนี้น่าจะถูกโปรแกรมตารางแปลงเป็นตัวเลข โปรดตั้งรูปแบบคอลัมน์เป็นข้อความ',
   },
   repeatedSku: (row) => `รหัสสินค้านี้ซ้ำกับแถว ${row}`,
+  materialFile: {
+    pricedOn: (tier, day) => `รายการวัสดุ · ระดับ${tier} · ราคารวม VAT ณ ${day}`,
+    tiers: { basic: 'ประหยัด', standard: 'มาตรฐาน', premium: 'พรีเมียม' },
+    total: 'รวมค่าวัสดุ',
+    columns: {
+      stage: 'หมวดงาน',
+      sku: 'รหัสสินค้า',
+      name: 'รายการ',
+      qty: 'จำนวน',
+      unit: 'หน่วย',
+      price: 'ราคาต่อหน่วย',
+      total: 'รวม',
+      basis: 'วิธีคำนวณ',
+      note: 'หมายเหตุ',
+    },
+  },
 }

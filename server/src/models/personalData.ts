@@ -4,6 +4,13 @@ import type { Db } from '../lib/db'
 // These hold credentials and copies of replies, which say nothing of the person.
 const PLUMBING_TABLES = ['sessions', 'idempotency_keys']
 
+const OWNED_THROUGH_A_PARENT = {
+  messages: `SELECT messages.* FROM messages JOIN threads ON threads.id = thread_id
+    WHERE user_id = $1 ORDER BY thread_id, seq`,
+  milestones:
+    'SELECT milestones.* FROM milestones JOIN jobs ON jobs.id = job_id WHERE user_id = $1',
+}
+
 /** A person's rows in every table that has a `user_id`, so that no new table is forgotten. */
 export async function readPersonalRows(db: Db, userId: string): Promise<Record<string, unknown[]>> {
   const { rows: tables } = await db.query<{ name: string }>(
@@ -18,6 +25,8 @@ export async function readPersonalRows(db: Db, userId: string): Promise<Record<s
     const sql = `SELECT * FROM ${pg.escapeIdentifier(name)} WHERE user_id = $1`
     rowsByTable[name] = (await db.query(sql, [userId], { replan: true })).rows
   }
+  for (const [name, sql] of Object.entries(OWNED_THROUGH_A_PARENT))
+    rowsByTable[name] = (await db.query(sql, [userId])).rows
   return rowsByTable
 }
 

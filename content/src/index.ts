@@ -4,12 +4,14 @@ import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
 import { libraryIdeaSchema, type LibraryIdea } from '@saoek/domain'
 
-/** Holds `ideas.jsonl`, with one idea a line, and the `pictures` folder. */
+/** One idea a line, in browsing order. */
+export const IDEAS_FILE = 'ideas.jsonl'
+/** Holds that file and the `pictures` folder. */
 export const LIBRARY_FOLDER = fileURLToPath(new URL('../library', import.meta.url))
 
 /** Every idea with all the pictures planned for it, whether or not they are rendered. */
 export async function readIdeas(folder: string): Promise<LibraryIdea[]> {
-  const lines = (await readFile(join(folder, 'ideas.jsonl'), 'utf8')).split('\n').filter(Boolean)
+  const lines = (await readFile(join(folder, IDEAS_FILE), 'utf8')).split('\n').filter(Boolean)
   return lines.map((line) => libraryIdeaSchema.parse(JSON.parse(line)))
 }
 

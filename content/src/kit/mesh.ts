@@ -53,13 +53,14 @@ export class Mesh {
     return add(this.origin, this.spin(point))
   }
 
-  /** Points spread over the whole mesh, for framing it. */
+  /** A corner from each half-metre cube that the mesh reaches, for framing it. */
   outline(): Vector[] {
-    const points: Vector[] = []
-    for (let at = 0; at < this.count * TRIANGLE.stride; at += TRIANGLE.stride * 7) {
-      points.push([this.data[at], this.data[at + 1], this.data[at + 2]])
+    const byCube = new Map<number, Vector>()
+    for (let at = 0; at < this.count * TRIANGLE.stride; at += TRIANGLE.stride) {
+      const [x, y, z] = [this.data[at + 6], this.data[at + 7], this.data[at + 8]]
+      byCube.set(Math.round(x * 2) + 512 * (Math.round(y * 2) + 512 * Math.round(z * 2)), [x, y, z])
     }
-    return points
+    return [...byCube.values()]
   }
 
   /** Draws in a local frame, moved to `at` and turned about Y. */

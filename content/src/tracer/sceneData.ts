@@ -108,15 +108,28 @@ export const TRIANGLE = {
 /** Offsets in floats. The transform is four columns: the X, Y and Z axes, then the position. */
 export const INSTANCE = { transform: 0, tint: 12, mesh: 15, stride: 16 } as const
 
+const digest = (data: string | NodeJS.ArrayBufferView): string =>
+  createHash('sha256').update(data).digest('hex').slice(0, 20)
+
+// Plants and textures recur in every scene, and are too large to hash each time.
+const knownDigests = new WeakMap<ArrayBufferLike, string>()
+
+function digestOnce(array: Float32Array | Uint8Array): string {
+  const known = knownDigests.get(array.buffer) ?? digest(array)
+  knownDigests.set(array.buffer, known)
+  return known
+}
+
 /** The same hash gives the same picture, for as long as the tracer itself is unchanged. */
 export function hashScene({ textures, meshes, instances, ...settings }: SceneData): string {
-  const digest = (data: string | NodeJS.ArrayBufferView): string =>
-    createHash('sha256').update(data).digest('hex')
   return digest(
     JSON.stringify({
       ...settings,
-      textures: textures.map(({ rgba }) => digest(rgba)),
-      meshes: meshes.map((mesh) => ({ ...mesh, triangles: digest(mesh.triangles) })),
+      textures: textures.map(({ rgba }) => digestOnce(rgba)),
+      meshes: meshes.map((mesh) => ({
+        ...mesh,
+        triangles: (mesh.lasting ? digestOnce : digest)(mesh.triangles),
+      })),
       instances: digest(instances),
     }),
   )

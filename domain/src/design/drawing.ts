@@ -60,17 +60,27 @@ function swingOf(door: DesignOpening, into: DesignRoom): PlanDoorSwing {
   return { hinge, open, closed, radius: door.width, sweep: turn > 0 ? 1 : 0 }
 }
 
+const treadLine = (stair: DesignRoom, step: number): PlanLine => ({
+  from: stairPoint(stair, 0, step * TREAD_DEPTH_M),
+  to: stairPoint(stair, 1, step * TREAD_DEPTH_M),
+})
+
 function stairLines(stair: DesignRoom): StoreyDrawing['stairs'][number] {
   const flight = TREADS_PER_FLIGHT * TREAD_DEPTH_M
   const at = (across: number, along: number): PlanPoint => stairPoint(stair, across, along)
-  const treads = Array.from({ length: TREADS_PER_FLIGHT + 1 }, (_, step) => ({
-    from: at(0, step * TREAD_DEPTH_M),
-    to: at(1, step * TREAD_DEPTH_M),
-  }))
+  const treads = Array.from({ length: TREADS_PER_FLIGHT + 1 }, (_, step) => treadLine(stair, step))
   return {
     treads: [...treads, { from: at(0.5, 0), to: at(0.5, flight) }],
     path: [at(0.25, 0.1), at(0.25, flight + 0.45), at(0.75, flight + 0.45), at(0.75, 0.1)],
   }
+}
+
+/** Outdoor steps go straight up from the street side. */
+function stepLines(steps: DesignRoom): StoreyDrawing['stairs'][number] {
+  const treads = Array.from({ length: Math.round(steps.depth / TREAD_DEPTH_M) }, (_, step) =>
+    treadLine(steps, step),
+  )
+  return { treads, path: [stairPoint(steps, 0.5, 0.1), stairPoint(steps, 0.5, steps.depth - 0.1)] }
 }
 
 export function drawStorey(storey: DesignStorey): StoreyDrawing {
@@ -84,6 +94,9 @@ export function drawStorey(storey: DesignStorey): StoreyDrawing {
         .filter(({ hinge, to }) => hinge && to === room.id)
         .map((door) => swingOf(door, room)),
     ),
-    stairs: rooms.filter(({ kind }) => kind === 'stair').map(stairLines),
+    stairs: [
+      ...rooms.filter(({ kind }) => kind === 'stair').map(stairLines),
+      ...rooms.filter(({ kind }) => kind === 'steps').map(stepLines),
+    ],
   }
 }

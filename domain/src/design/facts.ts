@@ -57,7 +57,10 @@ function featuresOf(model: DesignModel): DesignFeature[] {
   const has = (wanted: RoomKind): boolean =>
     model.storeys.some(({ rooms }) => rooms.some(({ kind }) => kind === wanted))
   const present: Record<DesignFeature, boolean> = {
-    ground_floor_bedroom: model.storeys[0].rooms.some(({ kind }) => kind === 'bedroom'),
+    // On stilts, even the lowest bedroom is up a flight of steps.
+    ground_floor_bedroom:
+      model.floorHeight < UNDERCROFT_HEIGHT_M &&
+      model.storeys[0].rooms.some(({ kind }) => kind === 'bedroom'),
     thai_kitchen: has('thai_kitchen'),
     home_office: has('office'),
     raised_floor: model.floorHeight >= RAISED_FLOOR_M,

@@ -23,6 +23,7 @@ export const INDOOR_ROOM_KINDS = [
 export const COVERED_ROOM_KINDS = ['porch', 'terrace', 'balcony', 'carport', 'pavilion'] as const
 /** Under the sky. */
 export const GARDEN_ROOM_KINDS = [
+  'steps',
   'deck',
   'paving',
   'gravel',
@@ -119,6 +120,10 @@ const roof = rect.extend({
   storey: z.number().int().nonnegative(),
   form: z.enum(ROOF_FORMS),
   ridge: axis,
+  /** The high side of a shed roof, or of each tooth of a sawtooth. */
+  rises: side.optional(),
+  /** Where it sits, above the floor of its storey. */
+  base: z.number(),
   /** In degrees. */
   pitch: z.number().min(0).max(60),
   overhang: z.number().nonnegative(),

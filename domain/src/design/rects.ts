@@ -7,6 +7,9 @@ export const rectArea = ({ width, depth }: PlanRect): number => width * depth
 export const rectContains = (rect: PlanRect, x: number, y: number): boolean =>
   x > rect.x && x < rect.x + rect.width && y > rect.y && y < rect.y + rect.depth
 
+export const anyRectContains = (rects: PlanRect[], x: number, y: number): boolean =>
+  rects.some((rect) => rectContains(rect, x, y))
+
 /** Rectangles that only share an edge do not overlap. */
 export const rectsOverlap = (a: PlanRect, b: PlanRect): boolean =>
   Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x) > TOLERANCE &&
@@ -40,9 +43,9 @@ export function unionArea(rects: PlanRect[], except: PlanRect[] = []): number {
   let area = 0
   for (const [left, right] of spansBetween(all.flatMap(({ x, width }) => [x, x + width]))) {
     for (const [back, front] of rows) {
-      const covers = (rect: PlanRect): boolean =>
-        rectContains(rect, (left + right) / 2, (back + front) / 2)
-      if (rects.some(covers) && !except.some(covers)) area += (right - left) * (front - back)
+      const [x, y] = [(left + right) / 2, (back + front) / 2]
+      if (anyRectContains(rects, x, y) && !anyRectContains(except, x, y))
+        area += (right - left) * (front - back)
     }
   }
   return area

@@ -1,0 +1,69 @@
+// Usage: npm run render -- [--only REGEX] [--scale 0.4] [--out FOLDER] [--threads N] [--share 1/2]
+// Renders every picture whose scene has changed, covers first. It can be stopped and run again.
+import {
+  appendFileSync,
+  existsSync,
+  mkdirSync,
+  readFileSync,
+  renameSync,
+  writeFileSync,
+} from 'node:fs'
+import { availableParallelism } from 'node:os'
+import { join } from 'node:path'
+import { parseArgs } from 'node:util'
+import { PICTURE_VIEWS } from '@saoek/domain'
+import { SingleBar } from 'cli-progress'
+import { LIBRARY_FOLDER, readIdeas } from './index'
+import { photograph } from './kit/photograph'
+import { describeShot } from './scenes/shots'
+import { Tracer } from './tracer/index'
+import { hashScene } from './tracer/sceneData'
+
+const MAX_PICTURE_BYTES = 125_000
+
+const { values: options } = parseArgs({
+  options: {
+    only: { type: 'string', default: '' },
+    scale: { type: 'string', default: '1' },
+    out: { type: 'string', default: LIBRARY_FOLDER },
+    threads: { type: 'string', default: String(availableParallelism()) },
+    share: { type: 'string', default: '1/1' },
+  },
+})
+const [share, shares] = options.share.split('/').map(Number)
+const shots = (await readIdeas(LIBRARY_FOLDER))
+  .flatMap((idea) => idea.pictures.map((picture) => ({ idea, ...picture })))
+  .filter(({ file }) => new RegExp(options.only).test(file))
+  .sort((a, b) => PICTURE_VIEWS.indexOf(a.view) - PICTURE_VIEWS.indexOf(b.view))
+  .filter((_, index) => index % shares === share - 1)
+
+// Lines of "file hash". Only ever appended to, so that several runs can share it; the last wins.
+const ledger = join(options.out, 'rendered.txt')
+mkdirSync(join(options.out, 'pictures'), { recursive: true })
+const entries = readFileSync(ledger, { encoding: 'utf8', flag: 'a+' }).split('\n')
+const rendered = new Map(entries.map((line) => line.split(' ') as [string, string]))
+
+const progress = new SingleBar({
+  format: '{bar} {value}/{total}, {eta_formatted} left: {file}',
+  noTTYOutput: true,
+  notTTYSchedule: 60_000,
+})
+const tracer = new Tracer(Number(options.threads))
+progress.start(shots.length, 0, { file: '' })
+try {
+  for (const { idea, view, file } of shots) {
+    const path = join(options.out, 'pictures', file)
+    const scene = describeShot(idea, view, Number(options.scale))
+    const hash = hashScene(scene)
+    if (rendered.get(file) !== hash || !existsSync(path)) {
+      const unfinished = join(options.out, `${file}.part`)
+      writeFileSync(unfinished, await photograph(tracer, scene, MAX_PICTURE_BYTES))
+      renameSync(unfinished, path)
+      appendFileSync(ledger, `${file} ${hash}\n`)
+    }
+    progress.increment({ file })
+  }
+} finally {
+  progress.stop()
+  await tracer.close()
+}

@@ -1,0 +1,124 @@
+import {
+  designBounds,
+  growRect,
+  isIndoorRoom,
+  type DesignModel,
+  type LibraryIdea,
+} from '@saoek/domain'
+import { terminalia } from '../../kit/plants/trees'
+import { seeded, type Random } from '../../kit/random'
+import { Scene } from '../../kit/scene'
+import { DAY, DUSK, GOLDEN, type Sky } from '../../kit/skies'
+import { add, compass, type Vector } from '../../kit/vector'
+import { clamp } from '../../tracer/math'
+import { drawBuilding } from '../building/building'
+import { fillDistance } from '../land/distance'
+import { layFrontGarden } from '../land/frontGarden'
+import { Grounds } from '../land/grounds'
+import { fence } from '../land/street'
+import { drawZone } from '../land/zones'
+import { lookOf } from '../looks/look'
+import { frame } from './framing'
+
+const MORNING: Sky = { ...DAY, sunDir: [0.62, 0.52, 0.62], exposure: 1.02 }
+const AFTERNOON: Sky = {
+  ...GOLDEN,
+  sun: [5.3, 4.3, 3],
+  zenith: [0.09, 0.29, 0.7],
+  horizon: [0.85, 0.95, 0.98],
+  glow: [2, 1.25, 0.4],
+  exposure: 1,
+  lamps: 0,
+}
+
+/** The side to stand on, right (1) or left (-1). From the shallower, no wing hides another. */
+function openSide(model: DesignModel): number {
+  const { width } = designBounds(model)
+  const rooms = model.storeys.flatMap((storey) => storey.rooms).filter(isIndoorRoom)
+  const lean = rooms.reduce(
+    (sum, room) =>
+      sum +
+      (room.x + room.width / 2 - width / 2) * room.width * room.depth * (room.y + room.depth) ** 2,
+    0,
+  )
+  return lean > 0 ? -1 : 1
+}
+
+/** The sun stands about 65° round from the camera, which models the walls best. */
+function skyFor(random: Random, { roofs }: DesignModel, angle: number, isDusk: boolean): Sky {
+  // A low sun reaches under deep eaves.
+  const afternoons = roofs.some(({ overhang }) => overhang > 1) ? 0.7 : 0.25
+  const sky = isDusk ? DUSK : random() < afternoons ? AFTERNOON : MORNING
+  const hand = Math.sign(angle)
+  return {
+    ...sky,
+    sunDir: compass(angle - hand * random(0.9, 1.15), Math.asin(sky.sunDir[1])),
+    glowDir: compass(angle - hand * 2.2),
+    cover: sky.cover * random(0.5, 1),
+    drift: random(),
+    haze: isDusk ? 0.0008 : 0.0014,
+  }
+}
+
+/** A house or a carport from the street by day, or from the other side at dusk. */
+export function buildingScene(idea: LibraryIdea, isDusk: boolean): Scene {
+  const { model } = idea
+  const isHouse = idea.category === 'house'
+  const look = isHouse ? lookOf(idea) : { ...lookOf(idea), setting: 'grove' as const }
+  const random = seeded(look.seed + Number(isDusk))
+  const angle = openSide(model) * (isDusk ? -random(0.2, 0.34) : random(0.3, 0.5))
+  const scene = new Scene(skyFor(random, model, angle, isDusk))
+  drawBuilding({ scene, model, look, seenFrom: 'outside' })
+  const { width, depth } = designBounds(model)
+  // A long, low house shows its roofs and garden better from a little higher.
+  const eyeHeight = clamp(width * 0.3 - 1.8, 1.8, isDusk || model.roofs[0].pitch === 0 ? 2.4 : 4)
+  scene.camera = frame(scene.outline(), {
+    angle,
+    rise: 0,
+    fov: 50,
+    fill: [isHouse ? 0.87 : 0.76, 0.7],
+    eyeHeight,
+  })
+
+  const grounds = new Grounds(scene, seeded(look.seed))
+  for (const zone of model.storeys[0].rooms)
+    if (zone.kind === 'planting') drawZone(grounds, zone, look)
+  layFrontGarden(grounds, model, look)
+  if (isDusk) {
+    for (const share of [0.25, 0.75])
+      scene.lamp([width * share, 0.4, depth + 5], 16, { direction: [0, 0.5, -1], cone: 0.5 })
+  } else {
+    // A tree outside the frame, whose shadow falls across the foreground.
+    const { sunDir } = scene.sky
+    const [x, , z] = add(add(scene.camera.eye, compass(angle), -6), sunDir, 6.5 / sunDir[1])
+    scene.place(terminalia(), [x, 0, z], 1.1)
+  }
+  return scene
+}
+
+/** A walled garden, as seen from the house. */
+export function gardenScene(idea: LibraryIdea, isDusk: boolean): Scene {
+  const { model } = idea
+  const look = lookOf(idea)
+  const plot = designBounds(model)
+  const angle = isDusk ? -0.16 : 0.24
+  const scene = new Scene(skyFor(seeded(look.seed), model, angle, isDusk))
+  const target: Vector = [
+    plot.width * 0.45,
+    1.1 + Math.max(0, ...model.roofs.map(({ pitch }) => 0.4 + pitch / 70)),
+    3,
+  ]
+  const [x, , z] = add(target, compass(angle), plot.depth * 0.55 + (model.roofs.length ? 6 : 4.2))
+  scene.camera = { eye: [x, 2.4, z], target, fov: 58 }
+  drawBuilding({ scene, model, look, seenFrom: 'outside' })
+
+  const grounds = new Grounds(scene, seeded(look.seed))
+  for (const zone of model.storeys[0].rooms) drawZone(grounds, zone, look)
+  fence(grounds, growRect(plot, 0.15), ['left', 'back', 'right'], look.facade.wall)
+  if (isDusk) scene.lamp([plot.width * 0.35, 3, plot.depth], 22, { radius: 0.6 })
+  grounds.plant(look.tallTree, plot.width * 0.8, -3.5, 0.9)
+  grounds.sow({ ...plot, x: -2, width: plot.width + 4, depth: z })
+  fillDistance(grounds, 'grove', look.tallTree, 3)
+  grounds.spread()
+  return scene
+}

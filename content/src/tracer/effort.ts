@@ -1,0 +1,47 @@
+import { FILM } from './film'
+import type { SceneData } from './sceneData'
+
+/** The summed change in surface colour and normal that counts as an edge. */
+const EDGE = 0.14
+/** Rooms behind glass are dim, and so noisier. */
+const GLASS_FACTOR = 1.34
+
+function contrast(film: Float32Array, here: number, there: number): number {
+  let sum = 0
+  for (let channel = 0; channel < 3; channel++) {
+    sum += Math.abs(film[here + FILM.albedo + channel] - film[there + FILM.albedo + channel])
+    sum += 0.3 * Math.abs(film[here + FILM.normal + channel] - film[there + FILM.normal + channel])
+  }
+  return sum
+}
+
+/**
+ * Decides from each pixel's first sample how many it gets in all. Edges need the most. The denoiser
+ * makes a plain surface smooth from a few, and the open sky has no noise at all.
+ */
+export function allotSamples(
+  film: Float32Array,
+  counts: Uint8Array,
+  { width, height, samples }: SceneData,
+): void {
+  const few = Math.min(samples, Math.max(2, 2 * Math.round(samples / 5)))
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      const at = (y * width + x) * FILM.stride
+      let isEdge = false
+      let isAllLeaves = true
+      for (let row = Math.max(0, y - 1); row <= Math.min(height - 1, y + 1); row++) {
+        for (let column = Math.max(0, x - 1); column <= Math.min(width - 1, x + 1); column++) {
+          const beside = (row * width + column) * FILM.stride
+          isEdge ||= contrast(film, at, beside) > EDGE
+          isAllLeaves &&= film[beside + FILM.onLeaf] > 0
+        }
+      }
+      const isSky =
+        !film[at + FILM.normal] && !film[at + FILM.normal + 1] && !film[at + FILM.normal + 2]
+      if (film[at + FILM.behindGlass]) counts[y * width + x] = samples * GLASS_FACTOR
+      else if (isEdge && !isAllLeaves) counts[y * width + x] = samples
+      else counts[y * width + x] = isSky ? 1 : few
+    }
+  }
+}

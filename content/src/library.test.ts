@@ -2,7 +2,6 @@ import {
   designBounds,
   designFacts,
   designFloors,
-  drawStorey,
   growRect,
   IDEA_CATEGORIES,
   IDEA_STYLES,
@@ -14,7 +13,7 @@ import {
 } from '@saoek/domain'
 import { describe, expect, it } from 'vitest'
 import { LIBRARY_FOLDER, readIdeas } from './index'
-import { houseFault } from './planner/checks'
+import { anyOverlap, doorSwings, houseFault } from './planner/checks'
 import { planSignature } from './planner/signature'
 
 const ideas = (await readIdeas(LIBRARY_FOLDER)).map((idea) => ({
@@ -29,8 +28,7 @@ const onEveryStorey =
   (holds) =>
   ({ model }) =>
     model.storeys.every((storey, level) => holds(storey, level, model))
-const areApart = (rects) =>
-  rects.every((rect, index) => !rects.slice(0, index).some((other) => rectsOverlap(rect, other)))
+const areApart = (rects) => !anyOverlap(rects)
 
 describe('the range', () => {
   it('has 240 houses or more, with 20 in every style, and 72 other ideas', () => {
@@ -108,12 +106,7 @@ describe('every plan', () => {
   it('has each door and window in a wall, and no furniture in a door’s swing', () => {
     const isSound = (storey) => {
       const built = new Set(storeyWalls(storey).flatMap(({ openings }) => openings))
-      const swings = drawStorey(storey).doors.map(({ open, closed, radius }) => ({
-        x: Math.min(open[0], closed[0]),
-        y: Math.min(open[1], closed[1]),
-        width: radius,
-        depth: radius,
-      }))
+      const swings = doorSwings(storey)
       return (
         storey.openings.every((opening) => opening.kind === 'passage' || built.has(opening)) &&
         swings.every(

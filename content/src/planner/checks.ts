@@ -1,5 +1,6 @@
 // The rules that every house in the library keeps. Each names what is wrong, or returns nothing.
 import {
+  drawStorey,
   growRect,
   isIndoorRoom,
   rectArea,
@@ -49,6 +50,18 @@ const NEEDS_DAYLIGHT: RoomKind[] = ['bedroom', 'living', 'office', 'family', 'bu
 const NEEDS_AIR: RoomKind[] = ['bathroom', 'kitchen', 'thai_kitchen']
 const ONE_A_HOUSE: RoomKind[] = ['office', 'buddha_room', 'laundry']
 
+export const anyOverlap = (rects: PlanRect[]): boolean =>
+  rects.some((rect, index) => rects.slice(0, index).some((other) => rectsOverlap(rect, other)))
+
+/** The square of floor that each hinged door sweeps. */
+export const doorSwings = (storey: DesignStorey): PlanRect[] =>
+  drawStorey(storey).doors.map(({ open, closed, radius }) => ({
+    x: Math.min(open[0], closed[0]),
+    y: Math.min(open[1], closed[1]),
+    width: radius,
+    depth: radius,
+  }))
+
 export function isWellSized(kind: RoomKind, room: PlanRect): boolean {
   const [narrowest, least, most] = SIZES[kind] ?? [1, 1, Infinity]
   const [short, long] = [Math.min(room.width, room.depth), Math.max(room.width, room.depth)]
@@ -82,10 +95,7 @@ export function layoutFault(levels: DesignRoom[][]): string | undefined {
   if (bathrooms < bedrooms / 2 || bathrooms > bedrooms + Math.min(1, levels.length - 1))
     return 'wrong number of bathrooms'
   for (const [level, rooms] of levels.entries()) {
-    if (
-      rooms.some((room, index) => rooms.slice(0, index).some((other) => rectsOverlap(room, other)))
-    )
-      return 'overlap'
+    if (anyOverlap(rooms)) return 'overlap'
     if (level === 0) continue
     const below = levels[level - 1]
     if (
@@ -157,7 +167,7 @@ function storeyFault(storey: DesignStorey, level: number): string | undefined {
       return 'bedroom with a room twice over'
     if (!hasSharedBathroom && ownRooms(room, 'bathroom') === 0) return 'bedroom without a bathroom'
   }
-  return undefined
+  return anyOverlap(doorSwings(storey)) ? 'doors that clash' : undefined
 }
 
 export const accessFault = (storeys: DesignStorey[]): string | undefined =>

@@ -47,12 +47,15 @@ export function openingIn(
   return { kind, from: beyond?.id ?? OUTSIDE, to: room.id, axis, x, y, width, sill, head, hinge }
 }
 
-/** A door by the nearer corner of its room, hinged so that it opens against the side wall. */
-function cornerDoor(edge: RoomEdge): DesignOpening {
+function nearerCorner(edge: RoomEdge): 'start' | 'end' {
+  const whole = sideOfRect(edge.room, edge.side)
+  const lead = runStart(edge) - runStart(whole)
+  return lead <= whole.length - lead - edge.length ? 'start' : 'end'
+}
+
+/** A door by a corner of its room, hinged so that it opens against the side wall. */
+function cornerDoor(edge: RoomEdge, hinge = nearerCorner(edge)): DesignOpening {
   const width = edge.room.kind === 'bathroom' || edge.room.kind === 'closet' ? 0.7 : 0.8
-  const wall = sideOfRect(edge.room, edge.side)
-  const before = runStart(edge) - runStart(wall)
-  const hinge = before <= wall.length - before - edge.length ? 'start' : 'end'
   const jamb = Math.min(JAMB_M, (edge.length - width) / 2)
   return openingIn(
     edge,
@@ -135,14 +138,16 @@ function sliders(edges: RoomEdge[], { share, head }: Glazing): DesignOpening[] {
     })
 }
 
-function backDoor(edges: RoomEdge[]): DesignOpening[] {
+function backDoor(edges: RoomEdge[], inner: DesignOpening[]): DesignOpening[] {
   const kitchens: RoomKind[] = ['thai_kitchen', 'kitchen']
   const outer = edges.filter(
     ({ room, beyond, side, length }) =>
       !beyond && side === 'back' && length >= 2 && kitchens.includes(room.kind),
   )
   const edge = cheapest(outer, ({ room }) => kitchens.indexOf(room.kind))
-  return edge ? [cornerDoor(edge)] : []
+  if (!edge) return []
+  const isStartTaken = inner.some(({ x, y }) => x === edge.x && Math.abs(y - edge.y) < 1)
+  return [cornerDoor(edge, isStartTaken ? 'end' : 'start')]
 }
 
 interface DoorRules {
@@ -158,10 +163,13 @@ export function placeDoors(
 ): DesignOpening[] {
   const edgesByRoom = rooms.map((room) => roomEdges(room, rooms))
   const edges = edgesByRoom.flat()
+  const inner = rooms.flatMap((room, index) =>
+    innerWays(room, edgesByRoom[index], ensuites.has(room.id)),
+  )
   return [
     ...frontDoor(edges, glazing.head),
-    ...rooms.flatMap((room, index) => innerWays(room, edgesByRoom[index], ensuites.has(room.id))),
+    ...inner,
     ...sliders(edges, glazing),
-    ...(hasBackDoor ? backDoor(edges) : []),
+    ...(hasBackDoor ? backDoor(edges, inner) : []),
   ]
 }

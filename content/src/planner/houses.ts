@@ -113,7 +113,8 @@ function drawback(model: DesignModel, targetM2: number, siblings: DesignModel[])
     )
   return (
     (20 * Math.abs(own.areaM2 - targetM2)) / targetM2 +
-    Math.max(0, own.widthM - 11) / 2 -
+    Math.max(0, own.widthM - 11) / 2 +
+    Math.max(0, own.depthM - 15) -
     Math.min(3, ...distances)
   )
 }

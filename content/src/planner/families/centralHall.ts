@@ -170,7 +170,7 @@ export function centralHall(random: Random, brief: Brief): Draft {
     spread > 0 && spread < 2 ? 'portico' : leanTo && !lowWing ? 'canopy-front' : 'main'
   const porch = draftRoom('porch', porchWing, [-spread, door, coreWidth + 2 * spread, porchDepth])
   if (hasTerrace) {
-    const { x } = day.rooms.find(({ kind }) => kind === 'dining' || kind === 'living') ?? day.strip
+    const x = Math.min(...day.rooms.map((room) => room.x))
     day.rooms.push(
       draftRoom('terrace', leanTo ? 'canopy-front' : day.strip.wing, [x, dayFront, -x, porchDepth]),
     )

@@ -19,6 +19,15 @@ import { digPond, digPool } from './water'
 
 const FRONT_YARD_M = 4.5
 const NARROW_HOUSE_M = 7
+export const WIDE_HOUSE_M = 14.5
+
+/** A tall, narrow house belongs on a street, and a wide one needs more land than a street has. */
+function settingFor(model: DesignModel, { setting, seed }: Look): Setting {
+  const { width } = designBounds(model)
+  if (width <= NARROW_HOUSE_M && model.storeys.length > 1) return 'street'
+  if (width > WIDE_HOUSE_M && setting === 'street') return seed % 2 ? 'pool' : 'pond'
+  return setting
+}
 
 function layApproaches(grounds: Grounds, edges: RoomEdge[], end: number): void {
   const hasSteps = edges.some(({ room }) => room.kind === 'steps')
@@ -107,8 +116,7 @@ export function layFrontGarden(grounds: Grounds, model: DesignModel, look: Look)
   const { rooms } = model.storeys[0]
   const house = designBounds(model)
   const { width, depth } = house
-  const setting: Setting =
-    width <= NARROW_HOUSE_M && model.storeys.length > 1 ? 'street' : look.setting
+  const setting = settingFor(model, look)
   const edges = rooms.flatMap((room) => roomEdges(room, rooms)).filter(({ beyond }) => !beyond)
   const lawn = openLawn(edges, house)
   for (const room of rooms) if (room.kind !== 'planting') grounds.pave(room)

@@ -138,7 +138,7 @@ export const FACADES: Record<IdeaStyle, Facade[]> = {
       details: ['lapped', 'shutters', 'surrounds', 'kalae', 'brackets'],
     },
     [boards('#8c6546'), boards('#9a7150'), '#94583c', wood('#946a48')],
-    [boards('#6c5140'), boards('#86634a'), '#62554b', wood('#85624a')],
+    [boards('#80654f'), boards('#98785a'), '#75675b', wood('#9a7859')],
     [boards('#a67d55'), boards('#a67d55'), '#7a4634', wood('#77533a')],
   ),
   nordic: inColours(

@@ -13,7 +13,7 @@ import { add, compass, type Vector } from '../../kit/vector'
 import { clamp } from '../../tracer/math'
 import { drawBuilding } from '../building/building'
 import { fillDistance } from '../land/distance'
-import { layFrontGarden } from '../land/frontGarden'
+import { layFrontGarden, WIDE_HOUSE_M } from '../land/frontGarden'
 import { Grounds } from '../land/grounds'
 import { fence } from '../land/street'
 import { drawZone } from '../land/zones'
@@ -35,6 +35,9 @@ const AFTERNOON: Sky = {
 function openSide(model: DesignModel): number {
   const { width } = designBounds(model)
   const rooms = model.storeys.flatMap((storey) => storey.rooms).filter(isIndoorRoom)
+  const porch = model.storeys[0].rooms.find(({ kind }) => kind === 'porch')
+  const hasFlatFront = porch && rooms.every((room) => room.y + room.depth <= porch.y)
+  if (hasFlatFront && width > WIDE_HOUSE_M) return porch.x > width / 2 ? 1 : -1
   const lean = rooms.reduce(
     (sum, room) =>
       sum +
@@ -76,7 +79,7 @@ export function buildingScene(idea: LibraryIdea, isDusk: boolean): Scene {
     angle,
     rise: 0,
     fov: 50,
-    fill: [isHouse ? 0.87 : 0.76, 0.7],
+    fill: [width > WIDE_HOUSE_M ? 0.96 : isHouse ? 0.87 : 0.76, 0.7],
     eyeHeight,
   })
 

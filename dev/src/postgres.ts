@@ -1,11 +1,11 @@
 import { execFile, execFileSync } from 'node:child_process'
-import { once } from 'node:events'
+import { randomInt } from 'node:crypto'
 import { existsSync } from 'node:fs'
 import { chown, mkdtemp, rm } from 'node:fs/promises'
-import { createServer, type AddressInfo } from 'node:net'
 import { tmpdir } from 'node:os'
 import { delimiter, join } from 'node:path'
 import { promisify } from 'node:util'
+import getPort, { portNumbers } from 'get-port'
 import { globSync } from 'tinyglobby'
 
 export interface OwnPostgres {
@@ -28,12 +28,10 @@ export function findPostgres(): string | undefined {
   return folders.find((folder) => existsSync(join(folder, 'initdb')))
 }
 
-export async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1')
-  await once(probe, 'listening')
-  const { port } = probe.address() as AddressInfo
-  await once(probe.close(), 'close')
-  return port
+/** Below the range that outgoing connections use, so that it stays free while a server restarts. */
+export function freePort(): Promise<number> {
+  const first = randomInt(20_000, 30_000)
+  return getPort({ host: '127.0.0.1', port: portNumbers(first, first + 50) })
 }
 
 /** A PostgreSQL server in a temporary folder, for tests and benchmarks. */

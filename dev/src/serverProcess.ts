@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process'
+import { spawn, type SpawnOptions } from 'node:child_process'
 import { once } from 'node:events'
 import { join } from 'node:path'
 import type { Variables } from '@saoek/server/config/settings'
@@ -18,6 +18,7 @@ export const SAOEK_FROM_SOURCE = ['--import', 'tsx', join(REPOSITORY, 'server/sr
 export function spawnServer(
   variables: Variables,
   command = SAOEK_FROM_SOURCE,
+  place: Pick<SpawnOptions, 'cwd' | 'env'> = {},
 ): Promise<ServerProcess> {
   const env = {
     ...process.env,
@@ -29,6 +30,7 @@ export function spawnServer(
   const child = spawn(process.execPath, [...command, 'start'], {
     cwd: REPOSITORY,
     env,
+    ...place,
     stdio: ['ignore', 'ignore', 'pipe'],
   })
   const exited = once(child, 'exit').then(([code]) => code)

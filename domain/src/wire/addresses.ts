@@ -86,6 +86,7 @@ export const createAddress = endpoint({
   path: '/addresses',
   summary: 'Save an address. The first becomes the default',
   access: 'signed_in',
+  idempotent: true,
   body: AddressForm,
   reply: Address,
 })

@@ -18,7 +18,7 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { call } from '../api/client'
 import { queryClient } from '../lib/queryClient'
 import { CART_KEY } from './cart'
-import { useChange, type Change } from './useChange'
+import { useChange, useCreate, type Change } from './useChange'
 import { useSettled } from './useSettled'
 
 const ADDRESSES_KEY = ['addresses']
@@ -36,11 +36,11 @@ export function useAddresses(): UseQueryResult<Address[]> {
 
 /** Adds an address, or with an id changes that one. */
 export function useSaveAddress(id?: string): Change<AddressForm, Address> {
-  return useChange(
-    async (body: AddressForm) => {
+  return useCreate(
+    async (body: AddressForm, idempotencyKey) => {
       const saved = await (id
         ? call(updateAddress, { params: { id }, body })
-        : call(createAddress, { body }))
+        : call(createAddress, { body, idempotencyKey }))
       queryClient.setQueryData<Address[]>(ADDRESSES_KEY, (all = []) =>
         id ? all.map((one) => (one.id === id ? saved : one)) : [...all, saved],
       )

@@ -12,7 +12,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { call } from '../api/client'
 import { queryClient } from '../lib/queryClient'
 import { ORDER_EFFECTS } from './orders'
-import { findListed, usePages, type Pages } from './pages'
+import { findListed, STAFF_QUEUE, usePages, type Pages } from './pages'
 import { useChange, type Change } from './useChange'
 
 export type DeskFilter = Pick<DeskQuery, 'status' | 'needs' | 'q'>
@@ -30,7 +30,7 @@ export function useDeskOrders(filter: DeskFilter): Pages<DeskOrder> {
   return usePages(
     [...deskKeys.lists, filter],
     (cursor, signal) => call(listDeskOrders, { query: { ...filter, cursor }, signal }),
-    { keepPrevious: true, meta: { stored: 'never' } },
+    { ...STAFF_QUEUE, keepPrevious: true, meta: { stored: 'never' } },
   )
 }
 

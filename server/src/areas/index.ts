@@ -4,4 +4,5 @@ import { checkoutArea } from './checkout'
 import { frameArea } from './frame'
 import { homeownerArea } from './homeowner'
 
-export const AREAS: Area[] = [catalogueArea, checkoutArea, frameArea, homeownerArea]
+// Areas are prepared in this order, and the catalogue measures the ideas that come before it.
+export const AREAS: Area[] = [checkoutArea, frameArea, homeownerArea, catalogueArea]

@@ -14,6 +14,8 @@ import type { Router } from 'express'
 import { z } from 'zod'
 import { refuseCheckout } from '../i18n/checkout'
 import type { Backend } from '../lib/backend'
+import type { Db } from '../lib/db'
+import { once } from '../lib/idempotency'
 import { readCursor, writeCursor } from '../lib/paging'
 import { serve } from '../lib/serve'
 import { matchPlaces } from '../lib/thaiPlaces'
@@ -28,26 +30,28 @@ import { findDeliveryRules, saveDeliveryRule } from '../models/deliveryRules'
 
 const MOST_ADDRESSES = 100
 
-export function addressRoutes(router: Router, { db }: Backend): void {
-  async function ownAddress(userId: string, id: string): Promise<Address> {
-    const address = await findOwnAddress(db, userId, id)
-    if (!address) throw refuseCheckout(404, 'address_not_found')
-    return address
-  }
+async function ownAddress(db: Db, userId: string, id: string): Promise<Address> {
+  const address = await findOwnAddress(db, userId, id)
+  if (!address) throw refuseCheckout(404, 'address_not_found')
+  return address
+}
 
+export function addressRoutes(router: Router, { db }: Backend): void {
   serve(router, listAddresses, ({ account, query }) => pageOfAddresses(db, account.id, query))
 
-  serve(router, getAddress, ({ account, params }) => ownAddress(account.id, params.id))
+  serve(router, getAddress, ({ account, params }) => ownAddress(db, account.id, params.id))
 
-  serve(router, createAddress, async ({ account, body }) => {
-    const id = await insertAddress(db, account.id, body, MOST_ADDRESSES)
-    if (!id) throw refuseCheckout(422, 'too_many_addresses', MOST_ADDRESSES)
-    return ownAddress(account.id, id)
-  })
+  serve(router, createAddress, (call) =>
+    once(db, call, async (tx) => {
+      const id = await insertAddress(tx, call.account.id, call.body, MOST_ADDRESSES)
+      if (!id) throw refuseCheckout(422, 'too_many_addresses', MOST_ADDRESSES)
+      return ownAddress(tx, call.account.id, id)
+    }),
+  )
 
   serve(router, updateAddress, async ({ account, params, body }) => {
     await changeAddress(db, account.id, params.id, body)
-    return ownAddress(account.id, params.id)
+    return ownAddress(db, account.id, params.id)
   })
 
   serve(router, deleteAddress, async ({ account, params }) => {

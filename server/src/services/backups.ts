@@ -91,7 +91,7 @@ export function writeBackup({ db, dataDir, report }: Storage, file: string): Pro
 async function unpack(file: string, cwd: string): Promise<Manifest> {
   if (!existsSync(file)) throw new SetupError(`${file} does not exist.`)
   try {
-    await tar.extract({ file, cwd, strict: true, preserveOwner: false })
+    tar.extract({ file, cwd, sync: true, strict: true, preserveOwner: false })
     return Manifest.parse(JSON.parse(await readFile(join(cwd, 'manifest.json'), 'utf8')))
   } catch (error) {
     throw new SetupError(`${file} is not a whole Saoek backup: ${(error as Error).message}`)

@@ -1,11 +1,10 @@
 import { AddressForm, digitsOf, formatPhone, type Address, type ThaiPlace } from '@saoek/domain'
 import { useState, type ReactNode } from 'react'
-import { useController, useFormState } from 'react-hook-form'
-import { FormText } from '../../components/FormFields'
+import { useFormState } from 'react-hook-form'
+import { FormText, FormToggle } from '../../components/FormFields'
 import { Row } from '../../components/Layout'
 import { Sheet } from '../../components/Sheet'
 import { SubmitButton } from '../../components/SubmitButton'
-import { Toggle } from '../../components/Toggle'
 import { useSaveAddress } from '../../hooks/addresses'
 import { useCheckedForm } from '../../hooks/forms'
 import { useProfile } from '../../hooks/profile'
@@ -35,9 +34,6 @@ export function AddressSheet({ address, onClose }: AddressSheetProps): ReactNode
   const form = useCheckedForm(AddressForm, { ...start, phone: formatPhone(start.phone) })
   const { control } = form
   const { isDirty } = useFormState({ control })
-  const {
-    field: { value: isDefault, onChange: setDefault },
-  } = useController({ control, name: 'isDefault' })
   const change = useSaveAddress(address?.id)
   const [sought, setSought] = useState('')
   const { fields } = words
@@ -110,7 +106,7 @@ export function AddressSheet({ address, onClose }: AddressSheetProps): ReactNode
       />
       <FormText control={control} name="label" label={fields.label} />
       {!address?.isDefault && (
-        <Toggle label={words.useAsDefault} value={!!isDefault} onChange={setDefault} />
+        <FormToggle control={control} name="isDefault" label={words.useAsDefault} />
       )}
     </Sheet>
   )

@@ -56,7 +56,10 @@ export function DeliveryCard({ rule, totals, onAddAddress }: DeliveryCardProps):
       </Row>
       {!!goal && !!toFree && (
         <Column gap="xs">
-          <ProgressBar label={toFree} share={new Exact(totals.subtotalTHB).div(goal).toNumber()} />
+          <ProgressBar
+            label={toFree}
+            percent={new Exact(totals.subtotalTHB).times(100).div(goal).toNumber()}
+          />
           <Text variant="caption" color="green">
             {toFree}
           </Text>

@@ -1,31 +1,20 @@
-import {
-  cardBrandOf,
-  CardForm,
-  digitsOf,
-  formatBaht,
-  groupCardNumber,
-  groupExpiry,
-  isCardNumber,
-  type Order,
-  type OrderRequest,
-} from '@saoek/domain'
+import { CardForm, formatBaht, type Order, type OrderRequest } from '@saoek/domain'
 import { useState, type ReactNode } from 'react'
-import { useFormState, useWatch } from 'react-hook-form'
+import { useFormState } from 'react-hook-form'
 import { Keyboard } from 'react-native'
 import { ApiFailure, messageOf } from '../../api/failure'
 import { Banner } from '../../components/Banner'
 import { Button } from '../../components/Button'
-import { FormText } from '../../components/FormFields'
 import { Icon } from '../../components/Icon'
 import { Row } from '../../components/Layout'
 import { Sheet } from '../../components/Sheet'
-import { Tag } from '../../components/Tag'
 import { Text } from '../../components/Text'
 import { useCheckedForm } from '../../hooks/forms'
 import { payFor, sameAgain } from '../../hooks/orders'
 import { useOneAtATime } from '../../hooks/useOneAtATime'
 import { useWords } from '../../i18n'
 import { useOnline } from '../../lib/connection'
+import { CardFields } from './CardFields'
 
 interface CardSheetProps {
   /** An unpaid order, or what to place one with. */
@@ -39,9 +28,8 @@ const BLANK = { number: '', expiry: '', cvc: '', name: '' }
 export function CardSheet({ target: first, onClose }: CardSheetProps): ReactNode {
   const { card: words, payAmount, offline } = useWords('checkout')
   const online = useOnline()
-  const { control, handleSubmit, setFocus } = useCheckedForm(CardForm, BLANK)
+  const { control, handleSubmit } = useCheckedForm(CardForm, BLANK)
   const { isDirty, isSubmitting } = useFormState({ control })
-  const brand = cardBrandOf(useWatch({ control, name: 'number' }))
   // Held from the opening, so that the amount never changes without a word.
   const [target, setTarget] = useState(first)
   const [failure, setFailure] = useState<{ code?: string; message: string }>()
@@ -96,58 +84,7 @@ export function CardSheet({ target: first, onClose }: CardSheetProps): ReactNode
       onClose={() => isSubmitting || onClose()}
       footer={footer}
     >
-      <FormText
-        control={control}
-        name="number"
-        label={words.number}
-        inputMode="numeric"
-        autoComplete="cc-number"
-        autoFocus
-        tidy={groupCardNumber}
-        onChangeText={(typed) =>
-          brand !== 'Card' && isCardNumber(digitsOf(typed)) && setFocus('expiry')
-        }
-        suffix={
-          brand === 'Card' ? (
-            <Icon name="card-outline" color="faint" />
-          ) : (
-            <Tag tone="blue" icon="card" label={brand} />
-          )
-        }
-      />
-      <Row top gap="md">
-        <FormText
-          grow
-          control={control}
-          name="expiry"
-          label={words.expiry}
-          placeholder={words.expiryExample}
-          inputMode="numeric"
-          autoComplete="cc-exp"
-          tidy={groupExpiry}
-          // "20" may be the start of a year of four digits.
-          onChangeText={(typed) => /\/(?!20)\d\d$/.test(groupExpiry(typed)) && setFocus('cvc')}
-        />
-        <FormText
-          grow
-          control={control}
-          name="cvc"
-          label={words.cvc}
-          placeholder="CVC"
-          inputMode="numeric"
-          autoComplete="cc-csc"
-          tidy={(typed) => digitsOf(typed).slice(0, 4)}
-        />
-      </Row>
-      <FormText
-        control={control}
-        name="name"
-        label={words.name}
-        autoComplete="cc-name"
-        autoCapitalize="characters"
-        autoCorrect={false}
-        enterKeyHint="done"
-      />
+      <CardFields control={control} />
       <Row>
         <Icon name="shield-checkmark-outline" size={16} color="green" />
         <Text variant="caption" color="second" grow>

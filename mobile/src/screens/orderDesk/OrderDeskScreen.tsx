@@ -3,31 +3,28 @@ import { useCallback, useState, type ReactNode } from 'react'
 import { ListPage } from '../../components/ListPage'
 import { Notice } from '../../components/Notice'
 import { SearchBox } from '../../components/SearchBox'
+import { StatusFilter } from '../../components/StatusFilter'
 import { useDeskOrders, type DeskFilter } from '../../hooks/orderDesk'
 import { useSettled } from '../../hooks/useSettled'
 import { useWords } from '../../i18n'
 import type { RouteProps } from '../../navigation/routes'
 import { OrderCard } from '../orders/OrderCard'
-import { ViewChips } from '../orders/ViewChips'
 
-type DeskView = 'all' | OrderStatus | NonNullable<DeskFilter['needs']>
+type DeskView = OrderStatus | DeskFilter['needs']
 
 function filterOf(view: DeskView): DeskFilter {
-  if (view === 'all') return {}
   return view === 'refund' || view === 'tax_invoice' ? { needs: view } : { status: view }
 }
 
 export function OrderDeskScreen({ navigation }: RouteProps<'OpsOrders'>): ReactNode {
   const { desk: words, statuses, refundPending, noneMatch, showAll } = useWords('orders')
-  const { all } = useWords('common')
-  const [view, setView] = useState<DeskView>('all')
+  const [view, setView] = useState<DeskView>()
   const [typed, setTyped] = useState('')
   const q = useSettled(typed.trim(), 300)
   const query = useDeskOrders({ ...filterOf(view), q })
   const total = query.data?.pages[0].total
   const { shipped, delivered, pending_payment, cancelled, refunded } = statuses
   const urgent = {
-    all,
     paid: words.toShip,
     shipped,
     refund: refundPending,
@@ -48,7 +45,7 @@ export function OrderDeskScreen({ navigation }: RouteProps<'OpsOrders'>): ReactN
   )
 
   function reset(): void {
-    setView('all')
+    setView(undefined)
     setTyped('')
   }
 
@@ -60,21 +57,21 @@ export function OrderDeskScreen({ navigation }: RouteProps<'OpsOrders'>): ReactN
       pinned={
         <>
           <SearchBox label={words.search} value={typed} onChangeText={setTyped} />
-          <ViewChips
-            labels={{ ...urgent, delivered, pending_payment, cancelled, refunded }}
+          <StatusFilter
+            statuses={{ ...urgent, delivered, pending_payment, cancelled, refunded }}
             value={view}
             onChange={setView}
           />
         </>
       }
       query={query}
-      resetKey={view + q}
+      resetKey={`${view} ${q}`}
       renderItem={drawOrder}
       empty={
         <Notice
           icon="receipt-outline"
           title={noneMatch}
-          action={q || view !== 'all' ? { label: showAll, onPress: reset } : undefined}
+          action={q || view ? { label: showAll, onPress: reset } : undefined}
         />
       }
     />

@@ -1,25 +1,33 @@
 // All that the server needs of this package. Nothing here loads the planner or the renderer.
-import { readdir, readFile } from 'node:fs/promises'
+import { readdir } from 'node:fs/promises'
 import { join } from 'node:path'
 import { fileURLToPath } from 'node:url'
-import { libraryIdeaSchema, type LibraryIdea } from '@saoek/domain'
+import { libraryIdeaSchema, type LibraryIdea, type PictureView } from '@saoek/domain'
+import { readJsonLines, readManifest, type RenderedPicture } from './manifest'
 
 /** One idea a line, in browsing order. */
 export const IDEAS_FILE = 'ideas.jsonl'
-/** Holds that file and the `pictures` folder. */
+/** Holds that file, the `pictures` folder and its manifest. */
 export const LIBRARY_FOLDER = fileURLToPath(new URL('../library', import.meta.url))
+
+export interface PicturedIdea extends LibraryIdea {
+  pictures: (RenderedPicture & { view: PictureView })[]
+}
 
 /** Every idea with all the pictures planned for it, whether or not they are rendered. */
 export async function readIdeas(folder: string): Promise<LibraryIdea[]> {
-  const lines = (await readFile(join(folder, IDEAS_FILE), 'utf8')).split('\n').filter(Boolean)
-  return lines.map((line) => libraryIdeaSchema.parse(JSON.parse(line)))
+  return libraryIdeaSchema.array().parse(await readJsonLines(join(folder, IDEAS_FILE)))
 }
 
 /** Every idea in browsing order, listing only the pictures that are in `folder`/pictures. */
-export async function readLibrary(folder: string = LIBRARY_FOLDER): Promise<LibraryIdea[]> {
-  const rendered = new Set(await readdir(join(folder, 'pictures')))
+export async function readLibrary(folder: string = LIBRARY_FOLDER): Promise<PicturedIdea[]> {
+  const onDisk = new Set(await readdir(join(folder, 'pictures')))
+  const manifest = await readManifest(folder)
   return (await readIdeas(folder)).map((idea) => ({
     ...idea,
-    pictures: idea.pictures.filter(({ file }) => rendered.has(file)),
+    pictures: idea.pictures.flatMap(({ view, file }) => {
+      const rendered = manifest.get(file)
+      return rendered && onDisk.has(file) ? [{ view, ...rendered }] : []
+    }),
   }))
 }

@@ -1,13 +1,6 @@
 // Usage: npm run render -- [--only REGEX] [--scale 0.4] [--out FOLDER] [--threads N] [--share 1/2]
 // Renders every picture whose scene has changed, covers first. It can be stopped and run again.
-import {
-  appendFileSync,
-  existsSync,
-  mkdirSync,
-  readFileSync,
-  renameSync,
-  writeFileSync,
-} from 'node:fs'
+import { appendFileSync, existsSync, mkdirSync } from 'node:fs'
 import { availableParallelism } from 'node:os'
 import { join } from 'node:path'
 import { parseArgs } from 'node:util'
@@ -15,6 +8,8 @@ import { PICTURE_VIEWS } from '@saoek/domain'
 import { SingleBar } from 'cli-progress'
 import { LIBRARY_FOLDER, readIdeas } from './index'
 import { photograph } from './kit/photograph'
+import { MANIFEST_FILE, readManifest } from './manifest'
+import { savePicture } from './savePicture'
 import { describeShot } from './scenes/shots'
 import { Tracer } from './tracer/index'
 import { hashScene } from './tracer/sceneData'
@@ -37,11 +32,9 @@ const shots = (await readIdeas(LIBRARY_FOLDER))
   .sort((a, b) => PICTURE_VIEWS.indexOf(a.view) - PICTURE_VIEWS.indexOf(b.view))
   .filter((_, index) => index % shares === share - 1)
 
-// Lines of "file hash". Only ever appended to, so that several runs can share it; the last wins.
-const ledger = join(options.out, 'rendered.txt')
 mkdirSync(join(options.out, 'pictures'), { recursive: true })
-const entries = readFileSync(ledger, { encoding: 'utf8', flag: 'a+' }).split('\n')
-const rendered = new Map(entries.map((line) => line.split(' ') as [string, string]))
+appendFileSync(join(options.out, MANIFEST_FILE), '')
+const rendered = await readManifest(options.out)
 
 const progress = new SingleBar({
   format: '{bar} {value}/{total}, {eta_formatted} left: {file}',
@@ -55,11 +48,8 @@ try {
     const path = join(options.out, 'pictures', file)
     const scene = describeShot(idea, view, Number(options.scale))
     const hash = hashScene(scene)
-    if (rendered.get(file) !== hash || !existsSync(path)) {
-      const unfinished = join(options.out, `${file}.part`)
-      writeFileSync(unfinished, await photograph(tracer, scene, MAX_PICTURE_BYTES))
-      renameSync(unfinished, path)
-      appendFileSync(ledger, `${file} ${hash}\n`)
+    if (rendered.get(file)?.scene !== hash || !existsSync(path)) {
+      await savePicture(options.out, file, hash, await photograph(tracer, scene, MAX_PICTURE_BYTES))
     }
     progress.increment({ file })
   }

@@ -6,6 +6,10 @@ const EDGE = 0.14
 /** Rooms behind glass are dim, and so noisier. */
 const GLASS_FACTOR = 1.34
 
+/** Leaves and grass are all edges, but they hide their own noise. */
+const isGreenery = (film: Float32Array, at: number): boolean =>
+  film[at + 1] > 0.9 * film[at] && film[at + 1] > 2.2 * film[at + 2]
+
 function contrast(film: Float32Array, here: number, there: number): number {
   let sum = 0
   for (let channel = 0; channel < 3; channel++) {
@@ -34,7 +38,7 @@ export function allotSamples(
         for (let column = Math.max(0, x - 1); column <= Math.min(width - 1, x + 1); column++) {
           const beside = (row * width + column) * FILM.stride
           isEdge ||= contrast(film, at, beside) > EDGE
-          isAllLeaves &&= film[beside + FILM.onLeaf] > 0
+          isAllLeaves &&= isGreenery(film, beside + FILM.albedo)
         }
       }
       const isSky =

@@ -2,6 +2,7 @@ import {
   FLOOR_SLAB_M,
   anyRectContains,
   isIndoorRoom,
+  OPPOSITE_SIDE,
   type DesignRoom,
   type DesignWall,
 } from '@saoek/domain'
@@ -61,6 +62,16 @@ function isAccented(site: Site, { room, beyond }: DesignWall, level: number): bo
   if (accentOn === 'bay') return room === leadingRoom(site, level) || beyond?.kind === 'porch'
   if (accentOn === 'upstairs' && site.model.storeys.length > 1) return level > 0
   return beyond !== undefined && beyond.kind !== 'carport'
+}
+
+/** A room shown on its own dresses the wall behind its main piece. */
+function isFeatureWall({ model }: Site, { side, room }: DesignWall): boolean {
+  if (model.scope === 'building')
+    return side === 'left' && ['bedroom', 'living', 'bathroom'].includes(room.kind)
+  return model.storeys[0].furniture.some(
+    ({ kind, faces }) =>
+      ['basin', 'sofa', 'counter'].includes(kind) && faces === OPPOSITE_SIDE[side],
+  )
 }
 
 function lappedBoards({ scene }: Site, skin: Material, [left, right, bottom, top]: Panel): void {
@@ -135,9 +146,8 @@ export function drawWall(site: Site, wall: DesignWall, level: number): void {
   const wraps = wall.outer && wrapsCorner(wall, model.storeys[level].rooms.filter(isIndoorRoom))
   const end = wall.length + (wraps ? SKIN_M : 0)
   const finishes = finishesOf(site, wall.room)
-  const isFeature =
-    wall.side === 'left' &&
-    (model.scope === 'room' || ['bedroom', 'living', 'bathroom'].includes(wall.room.kind))
+  const isFeature = isFeatureWall(site, wall)
+
   const cladding =
     model.scope === 'room'
       ? STOCK.white

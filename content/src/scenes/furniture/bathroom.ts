@@ -3,12 +3,13 @@ import { times } from '../../kit/lists'
 import type { Material } from '../../kit/material'
 import { cloth, STOCK } from '../../kit/palette'
 import { areca } from '../../kit/plants/palms'
+import { taro } from '../../kit/plants/shrubs'
 import { bowl, profile, tap } from '../../kit/sanitary'
 import type { Scene } from '../../kit/scene'
 import { add, grey, TAU, type Vector } from '../../kit/vector'
 import { border } from '../frames'
 import type { Piece } from './piece'
-import { AMBER, globe, jar, LINEN, pottedPlant } from './props'
+import { AMBER, globe, jar, LINEN, pottedPlant, table } from './props'
 
 const MAT = cloth('#c4b49a')
 
@@ -100,4 +101,34 @@ export function bathtub({ scene, decor, width, depth }: Piece): void {
   towel(scene, decor.accents[0], [0.1, 0.58, depth - 0.015], 0.3, 0.26)
   scene.box(decor.timber, [-0.4, 0.58, 0.02], [0.2, 0.02, depth - 0.04])
   jar(scene, AMBER, [-0.3, 0.6, depth / 2], 0.14)
+}
+
+/** Rails beside the toilet and a seat in the shower, for a bathroom with a wheelchair's door. */
+export function grabRails({ scene, decor }: Piece): void {
+  scene.tube(
+    decor.metal,
+    [
+      [0.34, 0.78, 0],
+      [0.34, 0.78, 0.56],
+      [0.34, 0.75, 0.62],
+      [0.34, 0.65, 0.62],
+      [0.34, 0.62, 0.56],
+      [0.34, 0.62, 0],
+    ],
+    0.016,
+  )
+  scene.tube(
+    decor.metal,
+    [
+      [-0.42, 0.8, 0],
+      [-0.42, 0.82, 0.06],
+      [-0.42, 1.48, 0.06],
+      [-0.42, 1.5, 0],
+    ],
+    0.016,
+  )
+  table(scene, STOCK.teak, [-0.85, 0.46, 0.3], 0.5, 0.36)
+  scene.box(decor.timber, [-0.3, 1.3, 0], [0.6, 0.03, 0.2])
+  for (const y of [1.33, 1.385]) scene.soft(LINEN, [-0.26, y, 0.01], [0.28, 0.055, 0.18], 0.025)
+  pottedPlant(scene, [0.17, 1.33, 0.1], taro, 0.9, 0.28)
 }

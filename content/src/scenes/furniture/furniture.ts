@@ -14,7 +14,7 @@ import { seeded } from '../../kit/random'
 import { toilet } from '../../kit/sanitary'
 import type { Site } from '../building/site'
 import { middleOf, turnToward } from '../frames'
-import { basin, bathtub, shower } from './bathroom'
+import { basin, bathtub, grabRails, shower } from './bathroom'
 import { altar, bed, nightstand, wardrobe } from './bedroom'
 import { car } from './car'
 import { fridge, hobCounter, island, sinkCounter, washer } from './kitchen'
@@ -89,6 +89,9 @@ export function drawFurniture(
 ): void {
   const { furniture, openings } = model.storeys[level]
   const floor = room.kind === 'carport' || isGardenRoom(room) ? 0.06 - model.floorHeight : 0
+  const isStepFree = openings.some(
+    ({ kind, to, width }) => kind === 'door' && to === room.id && width >= 0.9,
+  )
   const tall = seenFrom !== 'above'
   for (const [index, item] of furniture.entries()) {
     if (item.room !== room.id) continue
@@ -108,7 +111,10 @@ export function drawFurniture(
       canHang,
     }
     scene.within(middleOf(item, floor), turnToward(item.faces), () =>
-      scene.within([0, 0, -depth / 2], 0, () => DRAWERS[item.kind](piece)),
+      scene.within([0, 0, -depth / 2], 0, () => {
+        DRAWERS[item.kind](piece)
+        if (item.kind === 'toilet' && isStepFree) grabRails(piece)
+      }),
     )
   }
 }

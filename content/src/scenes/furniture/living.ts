@@ -1,10 +1,10 @@
+import { isIndoorRoom } from '@saoek/domain'
 import type { Material } from '../../kit/material'
 import { cloth, STOCK } from '../../kit/palette'
 import { areca } from '../../kit/plants/palms'
 import { taro } from '../../kit/plants/shrubs'
 import { bowl } from '../../kit/sanitary'
-import { TAU } from '../../kit/vector'
-import { isIndoorRoom } from '@saoek/domain'
+import { add, compass, TAU, UP, type Vector } from '../../kit/vector'
 import type { Piece } from './piece'
 import { books, CLAY, jar, LINEN, pendant, pictures, pottedPlant, table } from './props'
 
@@ -69,11 +69,27 @@ function chair({ scene, decor }: Piece): void {
   scene.soft(decor.timber, [-0.21, 0.65, -0.235], [0.42, 0.16, 0.03], 0.014)
 }
 
+function parasol({ scene, decor, depth }: Piece): void {
+  const crown: Vector = [0, 2.6, depth / 2]
+  const tip = (rib: number): Vector => add(crown, compass((rib * TAU) / 8, -0.32), 1.6)
+  scene.rod(decor.timber, [0, 0, depth / 2], add(crown, UP, 0.1), 0.022)
+  for (let rib = 0; rib < 8; rib++) {
+    scene.face(STOCK.curtain, [crown, tip(rib), tip(rib + 1)])
+    scene.face(STOCK.curtain, [
+      tip(rib),
+      tip(rib + 1),
+      add(tip(rib + 1), UP, -0.1),
+      add(tip(rib), UP, -0.1),
+    ])
+  }
+}
+
 export function diningTable(piece: Piece): void {
   const { scene, decor, width, depth } = piece
   const places = Math.floor(width / 0.59)
   table(scene, decor.timber, [0, 0.75, depth / 2], width, 0.9)
   pottedPlant(scene, [0, 0.75, depth / 2], taro, 0.8, 0.33)
+  if (piece.room.kind === 'paving') parasol(piece)
   for (let place = 0; place < places; place++) {
     const x = (place - (places - 1) / 2) * 0.58
     if (piece.tall && isIndoorRoom(piece.room)) pendant(piece, [x, 1.8, depth / 2])

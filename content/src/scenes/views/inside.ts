@@ -22,12 +22,11 @@ import { lookOf } from '../looks/look'
 const LIGHT: Sky = {
   ...DAY,
   sunDir: [0.5, 0.85, -0.5],
-  sun: [2.6, 2.3, 1.85],
-  exposure: 2.75,
+  sun: [2.2, 1.95, 1.55],
   haze: 0,
   lamps: 1,
 }
-const DAYLIGHT: Vector = [0.97, 0.98, 1]
+const DAYLIGHT: Vector = [0.92, 0.97, 1.06]
 const GARDEN_WALL = masonry('#c4b8a4')
 /** The camera stands behind the front wall, so the room is drawn this much deeper. */
 const STANDING_ROOM_M = 2
@@ -45,14 +44,14 @@ function outlook({ scene, look }: Site, wall: DesignWall): void {
         [x, -0.1, random(2.3, 2.8)],
         random(0.8, 1.05),
         x,
-        grey(0.8),
+        grey(0.65),
       )
       scene.place(
         (random() < 0.5 ? shrub : look.border)(),
         [x, -0.1, random(1.5, 1.9)],
         random(0.9, 1.2),
         x,
-        grey(0.8),
+        grey(0.65),
       )
     }
     for (const opening of glazed) {
@@ -79,12 +78,21 @@ export function roomScene(idea: LibraryIdea): Scene {
     1.35,
     depth + Math.min(1.7, (width * 1.25) / depth + 0.3),
   ]
-  const scene = new Scene(LIGHT, {
-    eye,
-    target: [width * (width < 2.4 ? 0.27 : 0.42), 1.2, depth * 0.2],
-    fov: 64,
-  })
+  const scene = new Scene(
+    { ...LIGHT },
+    {
+      eye,
+      target: [width * (width < 2.4 ? 0.27 : 0.42), width < 2.4 ? 1.02 : 1.08, depth * 0.2],
+      fov: width < 3.2 ? 66 : 59,
+    },
+  )
   const site: Site = { scene, model, look: lookOf(idea), seenFrom: 'inside' }
+  // A photographer would open the lens for darker finishes.
+  const paleness = Object.values(finishesOf(site, room)).reduce(
+    (sum, { color }) => sum + color[1],
+    0,
+  )
+  scene.sky.exposure = 5.3 - 1.05 * paleness
   const shell: DesignRoom = { ...room, depth: depth + STANDING_ROOM_M }
   slab(scene, STOCK.paving, growRect(shell, 8), -0.2, 0.1, grey(0.6))
   slab(scene, finishesOf(site, room).floor, growRect(shell, 0.1), -0.1, 0.1)

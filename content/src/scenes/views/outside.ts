@@ -111,7 +111,7 @@ export function gardenScene(idea: LibraryIdea, isDusk: boolean): Scene {
     1.1 + Math.max(0, ...model.roofs.map(({ pitch }) => 0.4 + pitch / 70)),
     3,
   ]
-  const [x, , z] = add(target, compass(angle), plot.depth * 0.55 + (model.roofs.length ? 6 : 4.2))
+  const [x, , z] = add(target, compass(angle), plot.depth * 0.55 + (model.roofs.length ? 5.6 : 3.5))
   scene.camera = { eye: [x, 2.4, z], target, fov: 58 }
   drawBuilding({ scene, model, look, seenFrom: 'outside' })
 

@@ -73,24 +73,22 @@ export function calculatorFor(goods: Goods): Calculator | undefined {
   }
 }
 
+const TIN_SIZE = /[\d./]+\s*(litres?|liters?|l|gallons?|gal|gl|kg|ลิตร|แกลลอน|กก)\.?/gi
+
 /** The members of a family that differ from the product in nothing but the size of the tin. */
 export function otherTinsOf(product: Product, family: Product[]): Product[] {
   if (!['paint', 'waterproofing'].includes(product.category) || !product.family) return []
-  const contents = ({ specs }: Product): string =>
-    JSON.stringify(
-      Object.entries(specs)
-        .filter(([key]) => !['volume_l', 'pack_kg'].includes(key))
-        .sort(),
-    )
-  // Without a colour on record, a name is all that tells white from blue.
-  const wording = ({ name, specs }: Product): string =>
-    specs.colour ? '' : name.replace(/[\d.,\s]/g, '')
+  const agrees = (other: Product, key: string): boolean =>
+    key === 'volume_l' || key === 'pack_kg' || other.specs[key] === product.specs[key]
   return family.filter(
     (other) =>
-      other.id !== product.id &&
       other.family === product.family &&
-      contents(other) === contents(product) &&
-      wording(other) === wording(product),
+      other.id !== product.id &&
+      [product, other].every(({ specs }) =>
+        Object.keys(specs).every((key) => agrees(other, key)),
+      ) &&
+      // Two shades may both be on record as green, so the names must agree too.
+      other.name.replace(TIN_SIZE, '') === product.name.replace(TIN_SIZE, ''),
   )
 }
 

@@ -15,7 +15,7 @@ export function priceBandOf(priceTHB: string): number {
   return PRICE_STEPS.filter((step) => Number(priceTHB) >= step).length - 1
 }
 
-/** A category's own specifications are offered once that category is chosen. */
+/** A category's own specifications are offered once a list holds no other category. */
 export function facetKeysFor(category = ''): string[] {
   return ['category', 'stock', ...(productCategory(category)?.facets ?? []), 'brand', 'price']
 }

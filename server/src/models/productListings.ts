@@ -25,6 +25,7 @@ export interface Listings {
 }
 
 const USUAL_LIMIT = 24
+const ONE_CATEGORY = '(SELECT min(category COLLATE "C") = max(category COLLATE "C") FROM found)'
 const SORT_KEYS = {
   price_asc: 'price_thb',
   price_desc: 'price_thb',
@@ -74,7 +75,7 @@ export async function findListings(db: Db, request: ListingRequest): Promise<Lis
       : `coalesce(sum(total), 0) FROM product_shelves WHERE ${ofKind} AND ${onShelf}`
   const groups = `json_agg(json_build_array(category, brand, price_band, in_stock, specs, count))
     FROM (SELECT category, brand, price_band, in_stock, count(*),
-      CASE WHEN ${category ? onShelf : 'false'} THEN spec_facets END AS specs
+      CASE WHEN ${category ? onShelf : search ? ONE_CATEGORY : 'false'} THEN spec_facets END AS specs
       FROM found GROUP BY 1, 2, 3, 4, 6) AS alike`
 
   const { rows } = await db.query<Listings>(

@@ -12,12 +12,22 @@ import { INDEX_VERSION } from '../lib/catalogue/indexRows'
 import type { MaterialDocument } from '../lib/catalogue/materialFiles'
 import { offered } from '../lib/catalogue/productRecord'
 import type { Db } from '../lib/db'
+import { sha256 } from '../lib/hash'
 import { findUnmeasuredIdeas, writeIdeaNeeds, type UnpricedSheet } from '../models/materialLists'
 import { matchNeeds } from '../models/productNeeds'
 import { findProducts } from '../models/products'
 
-const requirementsIn = ({ model }: UnpricedSheet): Requirement[] =>
-  model ? requirementsOf(model) : []
+const MOST_MEASURED = 500
+const measured = new Map<string, Requirement[]>()
+
+/** Measuring takes longer than pricing, and depends on nothing but the model. */
+function requirementsIn({ model }: UnpricedSheet): Requirement[] {
+  const key = sha256(JSON.stringify(model))
+  const requirements = measured.get(key) ?? (model ? requirementsOf(model) : [])
+  if (measured.size >= MOST_MEASURED) measured.clear()
+  measured.set(key, requirements)
+  return requirements
+}
 
 async function offersFor(
   db: Db,

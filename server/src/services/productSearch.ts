@@ -94,7 +94,7 @@ export async function productPageJson(
     nextCursor: end && writeCursor({ after: end, total, reading }, scope),
     total,
     facets: query.facets
-      ? countFacets(groups ?? [], query.category ?? '', query.filter, language)
+      ? countFacets(groups ?? [], query.category, query.filter, language)
       : undefined,
     searchedFor: reading?.text === q || isPartial ? undefined : reading?.text,
     isPartial: isPartial || undefined,

@@ -48,13 +48,12 @@ async function writeBatch(tx: Tx, batch: Revision[], rows: IndexRow[]): Promise<
 
 /** Works out each batch while the database writes the one before. */
 async function list(tx: Tx, revisions: Revision[]): Promise<void> {
-  const spellings = new Set<string>()
+  const runsSeen = new Set<string>()
   let writing = Promise.resolve()
   async function workOut(batch: Revision[]): Promise<IndexRow[]> {
     const rows: IndexRow[] = []
     for (const { record } of batch.filter(({ record }) => record.active)) {
-      for (const word of spellingsIn(record)) spellings.add(word)
-      if (rows.push(indexRowOf(record)) % ROWS_A_TURN === 0) await nextTurn()
+      if (rows.push(indexRowOf(record, runsSeen)) % ROWS_A_TURN === 0) await nextTurn()
     }
     return rows
   }
@@ -63,7 +62,7 @@ async function list(tx: Tx, revisions: Revision[]): Promise<void> {
     writing = writeBatch(tx, batch, rows)
   }
   await writing
-  await addSpellings(tx, [...spellings])
+  await addSpellings(tx, spellingsIn(runsSeen))
   if (revisions.length >= ROWS_A_STATEMENT) await refreshStatistics(tx)
 }
 

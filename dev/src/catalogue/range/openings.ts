@@ -23,7 +23,7 @@ type Opening = [
 
 // prettier-ignore
 const DOORS: Opening[] = [
-  ['DOR-HDF', ['HDF panel door', 'ประตู HDF ลูกฟัก'], 'panel', 890, '80x200 90x200', 'white oak grey', { type: 'inner', material: 'hdf', wet_use: 'no', warranty_years: 1 }],
+  ['DOR-HDF', ['HDF panel door', 'ประตู HDF ลูกฟัก'], 'panel', 890, '80x200 90x200', 'oak white grey', { type: 'inner', material: 'hdf', wet_use: 'no', warranty_years: 1 }],
   ['DOR-WPC', ['Wood composite grooved door', 'ประตูไม้เทียม เซาะร่อง'], 'grooved', 2290, '80x200 90x200', 'oak walnut white', { type: 'inner', material: 'wpc', wet_use: 'yes', warranty_years: 3 }],
   ['DOR-OAK', ['Solid wood room door', 'ประตูภายในไม้จริง'], 'panel', 4590, '80x200 90x200', 'teak walnut', { type: 'inner', material: 'wood', wet_use: 'no', warranty_years: 5 }],
   ['DOR-PVC', ['PVC bathroom door', 'ประตูห้องน้ำ PVC มีเกล็ด'], 'vented', 690, '70x200', 'cream white grey', { type: 'bathroom', material: 'pvc', wet_use: 'yes', warranty_years: 1 }],

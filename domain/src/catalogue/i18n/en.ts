@@ -39,5 +39,5 @@ export const en = {
   },
   scopeTitle: 'This is not the cost of building',
   scope:
-    'It counts the materials for walls, roof covering, doors, windows, ceilings, floors, paint, sanitary ware and paving that this design has. Structure, foundations, stairs, wiring, pipe runs, cabinets, pools, planting and labour are left out: they need an engineer or a contractor.',
+    'Only the materials listed here are counted. Structure, foundations, stairs, wiring, pipe runs, cabinets, pools, planting and labour are left out: they need an engineer or a contractor.',
 }

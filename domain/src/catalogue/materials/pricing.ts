@@ -19,6 +19,8 @@ import {
 } from './quotes'
 import type { Requirement } from './requirements'
 
+type Choice = MaterialSelection['chosen'][string]
+
 interface Entry extends Pick<MaterialLine, 'key' | 'qty' | 'state' | 'included'> {
   wanted: Wanted
   quote: MaterialQuote | undefined
@@ -53,6 +55,11 @@ export function selectedProductIds({ chosen, kept }: MaterialSelection): string[
   ]
 }
 
+function changeSince({ productId, pack }: Choice, quote: MaterialQuote): Entry['state'] {
+  if (productId !== quote.product.id) return 'replaced'
+  return pack && pack !== packOf(quote) ? 'repacked' : null
+}
+
 /** Prices one design against one set of offers, for any number of selections. */
 export class MaterialPricer {
   private readonly quotes = new Map<string, MaterialQuote[]>()
@@ -83,10 +90,13 @@ export class MaterialPricer {
       premium: totalIn('premium'),
     }
     const lines = this.entriesOf(selection).map(
-      ({ wanted, quote, cost, ...entry }): MaterialLine => {
+      ({ wanted, quote, cost, key, qty, state, included }): MaterialLine => {
         const { label, rule } = NEEDS[wanted.need]
         return {
-          ...entry,
+          key,
+          qty,
+          state,
+          included,
           group: wanted.stage,
           need: wanted.need,
           rooms: wanted.rooms,
@@ -124,35 +134,20 @@ export class MaterialPricer {
     wanted: Wanted,
     { tier, chosen, kept, skipped }: MaterialSelection,
   ): Entry {
-    const choice: MaterialSelection['chosen'][string] | undefined = chosen[key] ?? kept[key]
+    const choice: Choice | undefined = chosen[key] ?? kept[key]
     const product = this.productOf(choice?.productId)
     const quote = product
       ? quoteFor(product, wanted)
       : this.tierQuotesFor(key, wanted)[Tier.options.indexOf(tier)]
-    const entry = { key, wanted, quote, included: !skipped.includes(key) }
-    if (!quote) return { ...entry, qty: wanted.amount, cost: NOTHING, state: 'not_sold' }
+    const included = !skipped.includes(key)
+    if (!quote)
+      return { key, wanted, quote, included, qty: wanted.amount, cost: NOTHING, state: 'not_sold' }
 
-    const change = !choice
-      ? null
-      : !product
-        ? 'replaced'
-        : choice.pack && choice.pack !== packOf(quote)
-          ? 'repacked'
-          : null
+    const change = choice ? changeSince(choice, quote) : null
     const typed = change ? undefined : choice?.qty
-    if (typed)
-      return {
-        ...entry,
-        qty: typed,
-        cost: new Exact(quote.product.priceTHB).times(typed),
-        state: null,
-      }
-    return {
-      ...entry,
-      qty: quote.working?.packs ?? 0,
-      cost: quote.cost,
-      state: quote.working ? change : 'no_coverage',
-    }
+    const qty = typed ?? quote.working?.packs ?? 0
+    const cost = typed ? new Exact(quote.product.priceTHB).times(typed) : quote.cost
+    return { key, wanted, quote, included, qty, cost, state: qty ? change : 'no_coverage' }
   }
 
   private tierQuotesFor(key: string, wanted: Wanted): MaterialQuote[] {

@@ -5,7 +5,6 @@ import {
   Exact,
   formatPrice,
   isCounted,
-  keepingProducts,
   sumExact,
   withProgress,
   type DesignModel,
@@ -72,7 +71,7 @@ function MaterialsPage({
     const { additions, carted } = cartingOf(some)
     if (addToCart.isPending) return
     // Noted first: if the answer is lost, the cart itself shows whether the lines arrived.
-    reselect((now) => ({ ...keepingProducts(now, lines), carted: { ...now.carted, ...carted } }))
+    reselect((now) => ({ carted: { ...now.carted, ...carted } }))
     addToCart.mutate(additions)
   }
 

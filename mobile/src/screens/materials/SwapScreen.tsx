@@ -97,8 +97,11 @@ function Swap({
       ? selection
       : { ...selection, chosen: { ...selection.chosen, [lineKey]: { productId: id } } }
   const outcomes = products.map((product) => pricer.price(using(product), language))
+  const ownLines = outcomes.map(({ lines }) =>
+    lines.filter(isCounted).find(({ key }) => key === lineKey),
+  )
   const best = markBest(
-    outcomes.map(({ totalTHB }) => Number(totalTHB)),
+    outcomes.map(({ totalTHB }, index) => ownLines[index] && Number(totalTHB)),
     'lower',
   )
   const row = (key: 'wholeTotal' | 'thisLine', cells: ComparisonRow['cells']): ComparisonRow => ({
@@ -121,13 +124,11 @@ function Swap({
     ),
     row(
       'thisLine',
-      outcomes.map(({ lines }) => {
-        const own = lines.find(({ key }) => key === lineKey)
+      ownLines.map((own) => {
         return {
-          text:
-            own && isCounted(own)
-              ? `${formatPrice(own.totalTHB)}\n${formatQuantity(own.qty)} ${unitLabel(own.unit, language, own.qty)}`
-              : null,
+          text: own
+            ? `${formatPrice(own.totalTHB)}\n${formatQuantity(own.qty)} ${unitLabel(own.unit, language, own.qty)}`
+            : null,
           isBest: false,
         }
       }),

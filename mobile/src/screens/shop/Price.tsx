@@ -19,10 +19,12 @@ export function Price({ product, large }: { product: Product; large?: boolean })
   const small = large ? 'body' : 'caption'
   return (
     <View>
+      {product.kind === 'service' && (
+        <Text variant="caption" color="second">
+          {words.from}
+        </Text>
+      )}
       <Text variant={large ? 'title' : 'heading'}>
-        {product.kind === 'service' && (
-          <Text variant={small} color="second">{`${words.from} `}</Text>
-        )}
         {formatPrice(product.priceTHB)}
         <Text variant={small} color="second">{` / ${unitLabel(product.unit, language)}`}</Text>
       </Text>

@@ -91,7 +91,7 @@ export function ProductRail({ products }: { products: Product[] }): ReactNode {
 
 const useStyles = makeStyles(({ colors }) => ({
   fill: { flexGrow: 1 },
-  photo: { width: '100%', aspectRatio: 1.12 },
+  photo: { width: '100%', aspectRatio: 1.05 },
   body: { flexGrow: 1, padding: space.md, paddingBottom: space.sm },
   stock: { position: 'absolute', top: space.sm, left: space.sm },
   foot: { paddingHorizontal: space.md - 2, borderTopWidth: 1, borderColor: colors.outline },

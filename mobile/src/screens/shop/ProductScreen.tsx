@@ -36,7 +36,7 @@ function Summary({ product }: { product: Product }): ReactNode {
   return (
     <>
       {product.pictures.length > 0 && (
-        <Gallery key={product.id} pictures={product.pictures} aspectRatio={1.15} />
+        <Gallery key={product.id} pictures={product.pictures} aspectRatio={1.05} />
       )}
       <Column gap="xs">
         <Text variant="caption" color="second">

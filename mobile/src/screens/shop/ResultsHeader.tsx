@@ -42,7 +42,12 @@ export function ResultsHeader({
 
   function labelOf(choice: string): string {
     const [key, value] = choice.split(/:(.*)/s)
-    const label = facetValueLabel(category, key, value, language)
+    const label = facetValueLabel(
+      category || (page?.items[0]?.category ?? ''),
+      key,
+      value,
+      language,
+    )
     return value === 'yes' || value === 'no' ? `${specLabel(key, language)}: ${label}` : label
   }
 

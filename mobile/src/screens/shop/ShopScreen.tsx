@@ -1,8 +1,11 @@
 import { productCategoryLabel, type ProductKind } from '@saoek/domain'
 import { useState, type ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { Column } from '../../components/Layout'
 import { Segments } from '../../components/Segments'
 import { useLanguage, useWords } from '../../i18n'
 import type { RouteProps } from '../../navigation/routes'
+import { space } from '../../theme'
 import { ProductGrid } from './ProductGrid'
 import { RoomRow } from './RoomRow'
 import { ShelfTiles } from './ShelfTiles'
@@ -11,11 +14,11 @@ export function ShopScreen(): ReactNode {
   const words = useWords('shop')
   const [kind, setKind] = useState<ProductKind>('material')
   const lead = (
-    <>
+    <Column style={styles.lead}>
       <Segments options={words.kinds} value={kind} onChange={setKind} />
       <ShelfTiles kind={kind} />
       {kind === 'material' && <RoomRow />}
-    </>
+    </Column>
   )
   return <ProductGrid title={words.title} scope={{ kind }} lead={lead} />
 }
@@ -32,3 +35,5 @@ export function ProductsScreen({ route }: RouteProps<'Products'>): ReactNode {
       : (kind && words.kinds[kind]) || words.title
   return <ProductGrid title={title} scope={{ q, kind, category }} />
 }
+
+const styles = StyleSheet.create({ lead: { paddingTop: space.sm } })

@@ -34,11 +34,13 @@ export function choicesByKey(choices: string[]): Map<string, string[]> {
 
 export function countFacets(
   groups: FacetGroup[],
-  category: string,
+  chosenCategory: string | undefined,
   filter: string[],
   language: Language,
 ): ProductFacet[] {
-  const chosen = choicesByKey(category ? [`category:${category}`, ...filter] : filter)
+  const chosen = choicesByKey(chosenCategory ? [`category:${chosenCategory}`, ...filter] : filter)
+  const category =
+    chosenCategory || (groups.every(([shelf]) => shelf === groups[0][0]) && groups[0]?.[0]) || ''
   const counts = new Map(
     facetKeysFor(category).map((key) => [
       key,

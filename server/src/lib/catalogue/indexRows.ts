@@ -13,7 +13,7 @@ import { nameOf, offered } from './productRecord'
 import { productLexicon, productVector } from './productTerms'
 
 /** Raise the number when `indexRowOf` changes its answer: servers then rebuild as they start. */
-export const INDEX_VERSION = sha256(JSON.stringify([1, productLexicon.words, NEEDS]))
+export const INDEX_VERSION = sha256(JSON.stringify([2, productLexicon.words, NEEDS]))
 
 /** Keeps prices by the m² apart from prices by the metre, with the unmeasured last. */
 const MEASURE_STEP = 1e13
@@ -33,12 +33,15 @@ export interface IndexRow {
   needs: { need: string; reach: string; rate_thb: string }[]
 }
 
-export function indexRowOf(record: StockedProduct): IndexRow {
+export function indexRowOf(record: StockedProduct, runsSeen: Set<string>): IndexRow {
   const { id, kind, category, specs, priceTHB } = record
   const product = { ...offered(record, 'en'), stock: 0 }
   const { comparablePrice } = product
   const measure = comparablePrice ? MEASURES.indexOf(comparablePrice.per) : MEASURES.length
-  const card = (name: string): string => JSON.stringify({ ...product, name }).slice(0, -'0}'.length)
+  const card = JSON.stringify(product).slice(0, -'0}'.length)
+  const [english, thai] = [product.name, nameOf(record, 'th')].map(
+    (name) => `,"name":${JSON.stringify(name)}`,
+  )
   return {
     id,
     kind,
@@ -52,14 +55,15 @@ export function indexRowOf(record: StockedProduct): IndexRow {
     spec_facets: (productCategory(category)?.facets ?? [])
       .filter((key) => specs[key])
       .map((key) => `${key}:${specs[key]}`),
-    terms: productVector(record),
-    card_en: card(product.name),
-    card_th: card(nameOf(record, 'th')),
+    terms: productVector(record, runsSeen),
+    card_en: card,
+    card_th: card.replace(english, () => thai),
     needs: (kind === 'material' ? needsMetBy(record) : []).flatMap((need) => {
       const working = workOutPacks(record, { ...NEEDS[need].rule, amount: 1 })
-      const reach = working?.size.div(working.needed)
+      // These only order products, so they need no decimal arithmetic.
+      const reach = working && Number(working.size) / Number(working.needed)
       return reach
-        ? [{ need, reach: reach.toFixed(6), rate_thb: new Exact(priceTHB).div(reach).toFixed(4) }]
+        ? [{ need, reach: reach.toFixed(6), rate_thb: (Number(priceTHB) / reach).toFixed(4) }]
         : []
     }),
   }

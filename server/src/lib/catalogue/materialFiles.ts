@@ -72,7 +72,7 @@ export function materialsPdf({
     })),
   ]
   const cellsOf = (line: MaterialLine): string[] => [
-    [line.name, skuOf(line), line.state && lineStates[line.state]].filter(Boolean).join(' · '),
+    [line.name, skuOf(line), line.state && lineStates[line.state]].filter(Boolean).join('\n'),
     line.basis,
     `${formatQuantity(line.qty)} ${unitLabel(line.unit, language, line.qty)}`,
     line.unitPrice ? formatBaht(line.unitPrice) : '–',

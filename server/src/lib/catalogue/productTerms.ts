@@ -12,7 +12,7 @@ import { DESCRIPTIVE_WORDS, TRADE_WORDS } from './tradeWords'
 export const productLexicon = new Lexicon([...TRADE_WORDS, ...DESCRIPTIVE_WORDS])
 
 /** The concepts that say what a product is or is for, as a colour or a size does not. */
-const THINGS = new Set(TRADE_WORDS.flatMap(([name]) => productLexicon.keywordsOf(name)))
+const THINGS = new Set(TRADE_WORDS.flatMap(([name]) => productLexicon.read(name).keywords))
 
 const LANGUAGES: Language[] = ['en', 'th']
 const MOST_TERMS = 1500
@@ -29,10 +29,7 @@ const IMPLIED: Record<string, string> = {
   'type:metal_sheet': 'roof',
 }
 
-const read = remembering((text) => ({
-  terms: productLexicon.termsOf(text),
-  keywords: productLexicon.keywordsOf(text),
-}))
+const read = remembering((text) => productLexicon.read(text))
 
 const readSpec = remembering((entry) => {
   const [category, key, value] = entry.split('\0')
@@ -43,7 +40,9 @@ const readSpec = remembering((entry) => {
     : LANGUAGES.map((language) =>
         value === 'yes' ? specLabel(key, language) : specText(category, key, value, language),
       )
-  return [...texts, IMPLIED[`${key}:${value}`] ?? ''].flatMap((text) => read(text).terms)
+  return [
+    ...new Set([...texts, IMPLIED[`${key}:${value}`] ?? ''].flatMap((text) => read(text).terms)),
+  ]
 })
 
 const skuTerm = (text: string): string => `=${runsOf(text).join('').slice(0, 100).toWellFormed()}`
@@ -51,57 +50,57 @@ const skuTerm = (text: string): string => `=${runsOf(text).join('').slice(0, 100
 /**
  * A product as a `tsvector` literal. Weight A is for what both its category and its name or type
  * call it, B for its type and the head of its Thai name, and C for the rest of its names.
+ * The words of its names and brand are added to `runsSeen`.
  */
-export function productVector({
-  sku,
-  kind,
-  category,
-  nameEn,
-  nameTh,
-  brand,
-  specs,
-}: StockedProduct): string {
-  const names = [nameTh ?? '', nameEn ?? '']
-  const [thaiWords, englishWords] = names.map((name) => productLexicon.keywordsOf(name))
-  const named = [...thaiWords, ...englishWords]
-  const typed = specs.type
-    ? LANGUAGES.flatMap(
-        (language) => read(specText(category, 'type', specs.type, language)).keywords,
-      )
-    : []
-  const shelf = LANGUAGES.map((language) => read(productCategoryLabel(category, language)))
+export function productVector(product: StockedProduct, runsSeen: Set<string>): string {
+  const { sku, kind, category, brand, specs } = product
+  const [thai, english] = [product.nameTh, product.nameEn].map((name) =>
+    productLexicon.read(name ?? ''),
+  )
+  const maker = read(`${brand ?? ''} ${kind === 'service' ? kind : ''}`)
+  const shelf = read(
+    LANGUAGES.map((language) => productCategoryLabel(category, language)).join(' '),
+  )
+  const typed = read(
+    LANGUAGES.map((language) => specText(category, 'type', specs.type ?? '', language)).join(' '),
+  ).keywords
+  const named = thai.keywords.concat(english.keywords)
   // A category holds unlike things, so it only speaks for a product that says nothing of itself.
   const isVague = !specs.type && !named.some((word) => THINGS.has(word))
-  const shelfWords = shelf.flatMap(({ keywords }) => keywords)
 
-  const weights = new Map<string, string>()
-  const weigh = (weight: string, terms: string[]): void =>
-    terms.forEach((term) => weights.has(term) || weights.set(term, weight))
-  weigh(':1A', [
-    skuTerm(sku),
-    ...shelfWords.filter((word) => isVague || named.includes(word) || typed.includes(word)),
-  ])
-  weigh(':1B', [...typed, ...thaiWords.slice(0, 1)])
-  weigh(':1C', named)
-  for (const text of [...names, sku]) weigh('', productLexicon.termsOf(text))
-  for (const [key, value] of Object.entries(specs))
-    weigh('', readSpec(`${category}\0${key}\0${value}`))
-  weigh('', read(`${brand ?? ''} ${kind === 'service' ? kind : ''}`).terms)
-  if (isVague || kind === 'service')
-    weigh(
-      '',
-      shelf.flatMap(({ terms }) => terms),
-    )
-  return [...weights]
-    .slice(0, MOST_TERMS)
-    .map(([term, weight]) => `'${term}'${weight}`)
-    .join(' ')
+  const written = new Set<string>()
+  let vector = ''
+  function write(terms: string[], weight = ''): void {
+    for (const term of terms)
+      if (written.size < MOST_TERMS && !written.has(term)) {
+        written.add(term)
+        vector += `'${term}'${weight} `
+      }
+  }
+  write(
+    [
+      skuTerm(sku),
+      ...shelf.keywords.filter((word) => isVague || named.includes(word) || typed.includes(word)),
+    ],
+    ':1A',
+  )
+  write(typed.concat(thai.keywords.slice(0, 1)), ':1B')
+  write(named, ':1C')
+  for (const { terms, runs } of [thai, english, maker]) {
+    write(terms)
+    for (const run of runs) runsSeen.add(run)
+  }
+  write(productLexicon.termsOf(sku))
+  for (const key in specs) write(readSpec(`${category}\0${key}\0${specs[key]}`))
+  if (isVague || kind === 'service') write(shelf.terms)
+  return vector
 }
 
-export function spellingsIn({ nameEn, nameTh, brand }: StockedProduct): string[] {
-  return runsOf([nameEn, nameTh, brand].join(' '))
-    .flatMap((run) => (isThai(run) ? [run, ...thaiWordsOf(run)] : run))
-    .filter((word) => word.length > 1 && word.length <= 24 && !isFigure(word))
+export function spellingsIn(runs: Set<string>): string[] {
+  const words = [...runs].flatMap((run) => (isThai(run) ? [run, ...thaiWordsOf(run)] : run))
+  return [...new Set(words)].filter(
+    (word) => word.length > 1 && word.length <= 24 && !isFigure(word),
+  )
 }
 
 export type SearchManner = 'whole' | 'unfinished' | 'partial'

@@ -33,16 +33,31 @@ function figureTerms(run: string): string[] {
   return sides.length > 1 ? [inOrder([...sides]), inOrder(sides.slice(0, 2)), ...sides] : [run]
 }
 
+const plainTerm = (word: string): string => (isFigure(word) ? figureTerms(word)[0] : word)
+
+const wordsIn = remembering((spelling) =>
+  spelling
+    .split(' ')
+    .filter(Boolean)
+    .flatMap((run) => (isThai(run) ? thaiWordsOf(run) : run)),
+)
+
+function isEdge(spelling: string, at: number): boolean {
+  if (at === 0 || at === spelling.length || spelling[at] === ' ' || spelling[at - 1] === ' ')
+    return true
+  return isThai(spelling[at]) && canBreakAt(spelling, at)
+}
+
 /** Turns text into search terms. Words of one group share a concept term, such as `#tile`. */
 export class Lexicon {
   /** Every spelling in the groups, to correct towards. */
   readonly words: string[]
-  private readonly byFirstLetter = new Map<string, Phrase[]>()
-  private readonly thaiTerms = remembering((run) => [
-    ...thaiWordsOf(run),
-    ...this.pieces(run).flatMap((piece) => (typeof piece === 'string' ? thaiWordsOf(piece) : [])),
-    ...trigramsOf(run),
-  ])
+  private readonly byFirstLetters = new Map<string, Phrase[]>()
+  private readonly runTerms = remembering((run): string[] => {
+    if (!isThai(run)) return isFigure(run) ? figureTerms(run) : [singularOf(run)]
+    const between = this.pieces(run).filter((piece) => typeof piece === 'string')
+    return [...new Set([...thaiWordsOf(run), ...between, ...trigramsOf(run)])]
+  })
 
   constructor(groups: string[][] = []) {
     const phrases = groups.flatMap((group) =>
@@ -51,50 +66,38 @@ export class Lexicon {
         concept: `#${runsOf(group[0]).join('_')}`,
       })),
     )
-    for (const phrase of phrases.sort((a, b) => b.spelling.length - a.spelling.length))
-      this.byFirstLetter.set(phrase.spelling[0], [
-        ...(this.byFirstLetter.get(phrase.spelling[0]) ?? []),
-        phrase,
-      ])
+    for (const phrase of phrases.sort((a, b) => b.spelling.length - a.spelling.length)) {
+      const start = phrase.spelling.slice(0, 2).trimEnd()
+      this.byFirstLetters.set(start, [...(this.byFirstLetters.get(start) ?? []), phrase])
+    }
     this.words = [...new Set(groups.flat().flatMap(runsOf))]
   }
 
   /** The terms to store for a text, with `array_to_tsvector`. None holds a space or a quote. */
   termsOf(text: string): string[] {
-    const runs = runsOf(text)
-    const plain = runs.flatMap((run) =>
-      isThai(run) ? this.thaiTerms(run) : isFigure(run) ? figureTerms(run) : singularOf(run),
-    )
-    return [
-      ...plain,
-      ...this.pieces(spellingOf(runs)).flatMap((piece) =>
-        typeof piece === 'string' ? [] : piece.concept,
-      ),
-    ]
+    return this.read(text).terms
   }
 
-  /** The text as a person reads it: its longest phrases as concepts, and the words between. */
-  keywordsOf(text: string): string[] {
-    return this.clausesOf(text).map(([[term]]) => term)
+  /** `keywords` is the text as a person reads it: known phrases as concepts, and the words between. */
+  read(text: string): { runs: string[]; terms: string[]; keywords: string[] } {
+    const runs = runsOf(text)
+    const [terms, keywords]: string[][] = [[], []]
+    for (const run of runs) terms.push(...this.runTerms(run))
+    for (const piece of this.pieces(spellingOf(runs))) {
+      if (typeof piece !== 'string') terms.push(piece.concept)
+      keywords.push(typeof piece === 'string' ? plainTerm(piece) : piece.concept)
+    }
+    return { runs, terms, keywords }
   }
 
   /** With `isUnfinished`, the last word also matches any that starts with it. */
   clausesOf(typed: string, isUnfinished = false): Clause[] {
-    const pieces = this.pieces(spellingOf(runsOf(typed))).flatMap((piece): (Phrase | string)[] =>
-      typeof piece === 'string'
-        ? piece
-            .split(' ')
-            .filter(Boolean)
-            .flatMap((run) => (isThai(run) ? thaiWordsOf(run) : run))
-        : [piece],
-    )
+    const pieces = this.pieces(spellingOf(runsOf(typed)))
     const telling = pieces.filter((piece) => typeof piece !== 'string' || !FILLER.has(piece))
     const kept = (telling.length ? telling : pieces).slice(0, MOST_CLAUSES)
     return kept.map((piece, index): Clause => {
       const spelling = typeof piece === 'string' ? piece : piece.spelling
-      const words = spelling
-        .split(' ')
-        .map((word) => (isFigure(word) ? figureTerms(word)[0] : word))
+      const words = spelling.split(' ').map(plainTerm)
       const letters = words.flatMap((word) =>
         isThai(word) && word.length > 3 ? trigramsOf(word) : word,
       )
@@ -106,30 +109,22 @@ export class Lexicon {
     })
   }
 
-  private phrasesAt(spelling: string, at: number): Phrase[] {
-    const isEdge = (edge: number): boolean =>
-      edge === 0 ||
-      edge === spelling.length ||
-      spelling[edge] === ' ' ||
-      spelling[edge - 1] === ' ' ||
-      (isThai(spelling[edge]) && canBreakAt(spelling, edge))
-    if (!isEdge(at)) return []
-    return (this.byFirstLetter.get(spelling[at]) ?? []).filter(
-      (phrase) => spelling.startsWith(phrase.spelling, at) && isEdge(at + phrase.spelling.length),
-    )
-  }
-
-  /** Cuts text at its longest known phrases, from the left. */
+  /** Cuts text into its longest known phrases, from the left, and the words between them. */
   private pieces(spelling: string): (Phrase | string)[] {
     const pieces: (Phrase | string)[] = []
     let from = 0
-    for (let at = 0; at < spelling.length;) {
-      const [phrase] = this.phrasesAt(spelling, at)
-      if (phrase) pieces.push(spelling.slice(from, at), phrase)
-      at += phrase?.spelling.length ?? 1
-      if (phrase) from = at
+    for (let at = 0; at < spelling.length; at = Math.max(at + 1, from)) {
+      const phrase = this.byFirstLetters
+        .get(spelling.slice(at, at + 2).trimEnd())
+        ?.find(
+          (known) =>
+            spelling.startsWith(known.spelling, at) && isEdge(spelling, at + known.spelling.length),
+        )
+      if (!phrase || !isEdge(spelling, at)) continue
+      pieces.push(...wordsIn(spelling.slice(from, at)), phrase)
+      from = at + phrase.spelling.length
     }
-    return [...pieces, spelling.slice(from)].filter(Boolean)
+    return pieces.concat(wordsIn(spelling.slice(from)))
   }
 }
 

@@ -25,16 +25,16 @@ export function remembering<T>(work: (text: string) => T): (text: string) => T {
 /** One spelling for all text that looks the same, and for each way of typing a size. */
 export function foldText(text: string): string {
   return toArabicDigits(text.normalize('NFKD').toLowerCase())
-    .replace(/[\p{Cf}\u0300-\u036f]/gu, '')
+    .replace(/[\u00ad\u0300-\u036f\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g, '')
     .replaceAll('เเ', 'แ')
     .replace(/\u0e4d([\u0e48-\u0e4b]?)า/g, '$1ำ')
     .replace(/ำ([\u0e48-\u0e4b])/g, '$1ำ')
     .replace(/([\u0e48-\u0e4c])([\u0e31\u0e34-\u0e39])/g, '$2$1')
-    .replace(/(\p{Mn})\1+/gu, '$1')
+    .replace(/([\u0e31\u0e34-\u0e3a\u0e47-\u0e4c])\1+/g, '$1')
     .replaceAll('\u2044', '/')
-    .replace(/(?<=\d),(?=\d{3})/g, '')
-    .replace(/(?<=\d)\s*[x×*]\s*(?=\d)/g, 'x')
-    .replace(/(?<=\d)\.0+(?!\d)|(?<=\d\.\d*[1-9])0+(?!\d)/g, '')
+    .replace(/(\d),(?=\d{3})/g, '$1')
+    .replace(/(\d)\s*[x×*]\s*(?=\d)/g, '$1x')
+    .replace(/(\d)\.0+(?!\d)|(\d\.\d*[1-9])0+(?!\d)/g, '$1$2')
 }
 
 export function runsOf(text: string): string[] {
@@ -51,7 +51,7 @@ export function trigramsOf(run: string): string[] {
 }
 
 export function singularOf(word: string): string {
-  return word.length > 3
+  return word.length > 3 && word.endsWith('s')
     ? word.replace(/ies$/, 'y').replace(/(?<=ch|sh|x|ss)es$|(?<![su])s$/, '')
     : word
 }

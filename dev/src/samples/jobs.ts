@@ -3,7 +3,7 @@ import {
   bangkokDay,
   changeJob,
   daysAfter,
-  formatAddress,
+  formatPostalAddress,
   listProducts,
   payOrder,
   placeOrder,
@@ -29,7 +29,7 @@ const MILESTONES = [
 /** One job under way, and one that waits for ops to price it. */
 export async function loadJobs({ signIn }: SampleContext): Promise<void> {
   const [owner, ops] = [await signIn('homeowner'), await signIn('ops')]
-  const address = formatAddress(SAMPLE_ADDRESS)
+  const address = formatPostalAddress(SAMPLE_ADDRESS)
   const [carport, bathroom] = await Promise.all(
     ['carport', 'bathroom'].map(
       async (q) => (await owner.call(listProducts, { query: { q, kind: 'service' } })).items[0],

@@ -74,10 +74,12 @@ function checkNumber(typed: Typed, bounds: NumberBounds): Exact | Complaint {
 }
 
 function numberField<T>(bounds: NumberBounds, finish: (value: Exact) => T): z.ZodType<T, Typed> {
-  return z.union([z.number(), z.string().max(LONGEST_NUMBER)]).transform((typed, context) => {
-    const checked = checkNumber(typed, bounds)
-    return typeof checked === 'function' ? reject(context, typed, checked) : finish(checked)
-  })
+  return z
+    .union([z.number(), z.string().max(LONGEST_NUMBER, { abort: true })])
+    .transform((typed, context) => {
+      const checked = checkNumber(typed, bounds)
+      return typeof checked === 'function' ? reject(context, typed, checked) : finish(checked)
+    })
 }
 
 /** A JSON number, or text such as "12,5" or "๑๒๐". Two decimal places unless told. */

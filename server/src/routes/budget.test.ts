@@ -49,6 +49,7 @@ it.each([
   [line({ unitPrice: 0 }), line({ unitPrice: '-0.01' }), 'Must be at least 0'],
   [line({ qty: 1 }), line({ qty: 'many' }), 'Enter a number'],
   [line({ qty: 1e6, unitPrice: 1e5 }), line({ qty: 1e6, unitPrice: 1e8 }), 'add up to too much'],
+  [line({ qty: '1' }), line({ qty: 'x'.repeat(41) }), 'at most 40 characters'],
   [{}, { tier: null }, 'together'],
 ])('takes %j and refuses %j', async (within, past, message) => {
   await save(within)

@@ -29,7 +29,7 @@ export const IdeaCard = memo(function IdeaCard({ idea, children }: IdeaCardProps
       <Tap role="link" onPress={() => stack.push('Idea', { id })}>
         <Photo picture={idea.pictures[0]} width={PICTURE_WIDTH} style={styles.picture} />
         <View style={styles.words}>
-          <Text strong numberOfLines={1}>
+          <Text strong numberOfLines={2}>
             {title}
           </Text>
           <Text variant="caption" color="second" numberOfLines={1}>

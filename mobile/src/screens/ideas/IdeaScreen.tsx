@@ -35,7 +35,6 @@ const FACT_ICONS: Partial<Record<IdeaFactLine['fact'], IconName>> = {
   coveredOutdoorM2: 'umbrella-outline',
   gardenM2: 'leaf-outline',
   parking: 'car-outline',
-  size: 'resize-outline',
 }
 
 function Cover({ idea }: { idea: Idea }): ReactNode {
@@ -53,7 +52,6 @@ function Cover({ idea }: { idea: Idea }): ReactNode {
           {words.costRange(idea.costMinTHB, idea.costMaxTHB)}
         </Text>
       </Column>
-      <Text color="second">{idea.description}</Text>
     </>
   )
 }
@@ -66,6 +64,7 @@ const Particulars = memo(function Particulars({ idea }: { idea: Idea }): ReactNo
   return (
     <>
       <Figures figures={figures} />
+      <Text selectable>{idea.description}</Text>
       {hasDesign(idea) && (
         <>
           {idea.category === 'house' && (

@@ -1,14 +1,19 @@
-import type { DesignedIdea } from '@saoek/domain'
+import { formatQuantity, type DesignedIdea } from '@saoek/domain'
 import { useState, type ReactNode } from 'react'
 import { FloorPlan } from '../../components/FloorPlan'
+import { Line } from '../../components/Line'
 import { Section } from '../../components/Section'
 import { Segments } from '../../components/Segments'
 import { Text } from '../../components/Text'
 import { useWords } from '../../i18n'
 import { useContentBox } from '../../theme'
 
-export function PlanSection({ idea: { model, category } }: { idea: DesignedIdea }): ReactNode {
-  const { detail: words, storeys } = useWords('ideas')
+export function PlanSection({
+  idea: { model, category, widthM, depthM },
+}: {
+  idea: DesignedIdea
+}): ReactNode {
+  const { detail: words, storeys, facts, sides } = useWords('ideas')
   const { width } = useContentBox()
   const [level, setLevel] = useState('0')
   const [mirrored, setMirrored] = useState(false)
@@ -24,6 +29,7 @@ export function PlanSection({ idea: { model, category } }: { idea: DesignedIdea 
     >
       {model.storeys.length > 1 && <Segments options={levels} value={level} onChange={setLevel} />}
       <FloorPlan model={model} level={Number(level)} width={width} mirrored={mirrored} />
+      <Line label={facts.size} value={sides(formatQuantity(widthM), formatQuantity(depthM))} />
       <Text variant="caption" color="faint">
         {category === 'house' ? `${words.planNote} ${words.streetSide}` : words.planNote}
       </Text>

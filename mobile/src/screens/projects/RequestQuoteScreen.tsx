@@ -1,4 +1,4 @@
-import { formatAddress, JobRequestForm, JobType, type Product } from '@saoek/domain'
+import { formatPostalAddress, JobRequestForm, JobType, type Product } from '@saoek/domain'
 import type { ReactNode } from 'react'
 import { Banner } from '../../components/Banner'
 import { Card } from '../../components/Card'
@@ -48,7 +48,7 @@ function QuoteRequest({ service }: { service: Product }): ReactNode {
               icon="location-outline"
               label={address.label}
               onPress={() =>
-                form.setValue('address', formatAddress(address), { shouldValidate: true })
+                form.setValue('address', formatPostalAddress(address), { shouldValidate: true })
               }
             />
           ))}

@@ -14,7 +14,7 @@ import { describeShot } from './scenes/shots'
 import { Tracer } from './tracer/index'
 import { hashScene } from './tracer/sceneData'
 
-const MAX_PICTURE_BYTES = 125_000
+const MAX_BYTES = { street: 125_000, eye_level: 125_000, dusk: 100_000, cutaway: 75_000 }
 
 const { values: options } = parseArgs({
   options: {
@@ -49,7 +49,7 @@ try {
     const scene = describeShot(idea, view, Number(options.scale))
     const hash = hashScene(scene)
     if (rendered.get(file)?.scene !== hash || !existsSync(path)) {
-      await savePicture(options.out, file, hash, await photograph(tracer, scene, MAX_PICTURE_BYTES))
+      await savePicture(options.out, file, hash, await photograph(tracer, scene, MAX_BYTES[view]))
     }
     progress.increment({ file })
   }

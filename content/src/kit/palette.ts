@@ -32,7 +32,7 @@ export const STOCK = {
   marble: material('#f2f0ec', { texture: textures.marble, size: [1.6, 1.6], rough: 0.12 }),
   concrete: material('#c9c5bc', { texture: textures.mottle, size: [3, 3] }),
   paving: material('#c2bbb0', { texture: textures.pavers, size: [4, 4], bump: 0.003, rough: 0.6 }),
-  lawn: material('#63783a', { texture: textures.mottle, size: [7, 7], rough: 1 }),
+  lawn: material('#6f8639', { texture: textures.sward, size: [9, 9], rough: 1, reflect: 0 }),
   soil: material('#42362a'),
   china: material('#f4f4f2', { rough: 0.08, reflect: 0.05 }),
   steel: material('#dcdee0', { metal: 1, rough: 0.26 }),

@@ -3,7 +3,7 @@ import type { Tracer } from '../tracer/index'
 import type { SceneData } from '../tracer/sceneData'
 
 /** Foliage costs bytes, so a leafy picture steps down until it fits. */
-const QUALITIES = [84, 72, 58, 44, 30]
+const QUALITIES = [86, 79, 70, 58, 44, 30, 15]
 
 /** Renders a scene to the best WebP that fits in `maxBytes`. */
 export async function photograph(

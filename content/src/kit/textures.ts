@@ -51,6 +51,11 @@ export const grit = bake(512, (u, v) => {
   const noise = fbm(u, v, 70, 70, 3, 0.8)
   return [0.35 + 0.5 * clamp(noise * 2.2 - 0.3) + 0.2 * fbm(u, v, 4), noise]
 })
+export const sward = bake(512, (u, v) => [
+  0.3 + 0.5 * fbm(u, v, 3, 3, 3, 0.7) + 0.42 * fbm(u, v, 90, 40, 2),
+  0.5,
+  (fbm(v, u, 4, 4, 2) - 0.45) * 0.5,
+])
 export const ripples = bake(256, (u, v) => [1, fbm(u, v, 7, 9, 2)])
 export const grain = bake(512, (u, v) => {
   const noise = fbm(u + 0.02 * fbm(u, v, 3), v, 36, 2)

@@ -70,7 +70,8 @@ export interface TextureData {
 }
 
 export interface MaterialData {
-  kind: 'solid' | 'glass' | 'leaf' | 'water'
+  /** Blades of `grass` are lit as level ground. Lit one by one, they would look like noise. */
+  kind: 'solid' | 'glass' | 'leaf' | 'grass' | 'water'
   color: Triple
   emit: Triple
   rough: number

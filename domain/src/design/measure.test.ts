@@ -27,6 +27,7 @@ describe('a cabin', () => {
       pavingM2: 8,
       dryCeilingM2: 20,
       wetCeilingM2: 4,
+      skirtingM: 20.7, // 16 − 0.8 in the bedroom, and 8 − 2.5 in the hall
       toilets: 1,
       basins: 1,
       showers: 0,
@@ -44,7 +45,7 @@ describe('a cabin', () => {
 
   it('measures the roof with its eaves, along the slope', () => {
     // 8 × 8 m from above, and cos 60° is a half.
-    expect(roofs).toMatchObject([{ planM2: 64, areaM2: 128, ridgeM: 8 }])
+    expect(roofs).toMatchObject([{ planM2: 64, areaM2: 128, ridgeM: 8, eavesM: 16 }])
   })
 })
 
@@ -52,7 +53,7 @@ it('caps the four hips of a hip roof as well as its ridge', () => {
   const hip = { ...cabin.roofs[0], form: 'hip', pitch: 45, width: 10 }
   // Eaves of 12 × 8 m: a 4 m ridge, and hips that are the diagonals of 4 m cubes.
   expect(measureDesign({ ...cabin, roofs: [hip] }).roofs).toMatchObject([
-    { areaM2: 135.76, ridgeM: 31.71 },
+    { areaM2: 135.76, ridgeM: 31.71, eavesM: 40 },
   ])
 })
 

@@ -39,6 +39,8 @@ export const DESIGN_QUANTITIES = [
   'outdoorFloorM2',
   'dryCeilingM2',
   'wetCeilingM2',
+  // Along the foot of painted walls, less doorways.
+  'skirtingM',
   // The ground. Paving includes carports.
   'pavingM2',
   'deckM2',
@@ -85,6 +87,13 @@ const faceArea = (walls: DesignWall[], height: number): number =>
     walls,
     ({ length, openings }) =>
       length * height - totalOf(openings, ({ width, sill, head }) => width * (head - sill)),
+  )
+
+const footLength = (walls: DesignWall[]): number =>
+  totalOf(
+    walls,
+    ({ length, openings }) =>
+      length - totalOf(openings, ({ width, sill }) => (sill === 0 ? width : 0)),
   )
 
 function tallyOpenings(lines: MeasuredOpening[]): MeasuredOpening[] {
@@ -147,6 +156,7 @@ function measureRoom(model: DesignModel, room: DesignRoom, storey: number): Meas
     outdoorFloorM2: areaAs('porch', 'terrace', 'balcony', 'pavilion', 'steps'),
     dryCeilingM2: areaIf(isDry && !isOpenAbove),
     wetCeilingM2: areaIf(isWet),
+    skirtingM: isDry ? footLength(walls) : 0,
     pavingM2: areaAs('carport', 'paving'),
     deckM2: areaAs('deck'),
     gravelM2: areaAs('gravel'),

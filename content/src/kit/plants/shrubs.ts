@@ -1,6 +1,7 @@
 import { times } from '../lists'
 import { material } from '../material'
 import { fbm } from '../noise'
+import { STOCK } from '../palette'
 import { grit, veins } from '../textures'
 import { add, compass, dot, mul, sideOf, TAU, unit, UP, type Vector } from '../vector'
 import {
@@ -127,18 +128,23 @@ export const rock = lastingMesh(17, (mesh, random) => {
   )
 })
 
-/** Half a metre square of mown grass. */
+/** Half a metre square of mown grass, in tufts that are paler the taller they grow. */
 export const turf = lastingMesh(16, (mesh, random) => {
-  const skin = foliage('#5b7036', 0.8)
+  const skin = { ...STOCK.lawn, kind: 'grass', texture: undefined } as const
   mesh.blocksLight = false
-  for (let i = 0; i < 1100; i++) {
-    const at: Vector = [random(-0.26, 0.26), 0, random(-0.26, 0.26)]
-    const lean = compass(random(0, TAU), random(0.6, 1.4))
-    const side = sideOf(lean)
-    mesh.face(skin, [
-      add(at, side, -0.004),
-      add(at, side, 0.004),
-      add(at, lean, random(0.02, 0.042)),
-    ])
+  for (let tuft = 0; tuft < 110; tuft++) {
+    const root: Vector = [random(-0.26, 0.26), 0, random(-0.26, 0.26)]
+    const vigour = random()
+    for (let blade = 0; blade < 5; blade++) {
+      const at = add(root, compass(random(0, TAU)), 0.012)
+      const lean = compass(random(0, TAU), random(0.7, 1.4))
+      const side = sideOf(lean)
+      const outline = [
+        add(at, side, -0.004),
+        add(at, side, 0.004),
+        add(at, lean, 0.028 + vigour * 0.018),
+      ]
+      mesh.face(skin, outline, mul([1 + vigour * 0.1, 1, 1], 0.36 + vigour * 0.66))
+    }
   }
 })

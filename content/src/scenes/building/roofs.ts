@@ -170,21 +170,42 @@ function drawRoof(site: Site, roof: DesignRoof): void {
   )
 }
 
+/** The rectangles on which to draw a roof, given the earlier ones of its form that it runs into. */
+function seatsOf(roof: DesignRoof, crossed: PlanRect[]): PlanRect[] {
+  if (crossed.length === 0) return [roof]
+  // Where two hips would share a plane, the later one tucks just under the earlier.
+  if (roof.form === 'hip' || roof.form === 'tiered') return [growRect(roof, -0.14)]
+  if (roof.form !== 'shed' && roof.form !== 'sawtooth') return [roof]
+  // Sheds form no valleys, so the later one stops where the earlier begins.
+  const cut = (rect: PlanRect, by: PlanRect): PlanRect[] => {
+    if (!rectsOverlap(rect, by)) return [rect]
+    const [y, front] = [Math.max(rect.y, by.y), Math.min(rect.y + rect.depth, by.y + by.depth)]
+    const right = by.x + by.width
+    return [
+      { ...rect, depth: y - rect.y },
+      { ...rect, y: front, depth: rect.y + rect.depth - front },
+      { x: rect.x, y, width: by.x - rect.x, depth: front - y },
+      { x: right, y, width: rect.x + rect.width - right, depth: front - y },
+    ].filter(({ width, depth }) => width > 0.01 && depth > 0.01)
+  }
+  return crossed.reduce<PlanRect[]>((parts, by) => parts.flatMap((part) => cut(part, by)), [roof])
+}
+
 export function drawRoofs(site: Site): void {
   const { roofs, floorHeight, storeyHeight } = site.model
   roofs.forEach((roof, index) => {
-    // Where two pitched roofs would share a plane, the later one tucks just under the earlier.
-    const isTucked = roofs
+    const crossed = roofs
       .slice(0, index)
-      .some(
+      .filter(
         (other) =>
           other.storey === roof.storey && other.form === roof.form && rectsOverlap(other, roof),
       )
-    const inset =
-      isTucked && (roof.form === 'hip' || roof.form === 'tiered') ? 0.14 : -index * 0.0015
+    // Faces in one plane show dark seams, so each roof is a few millimetres off the last.
     const height = floorHeight + roof.storey * storeyHeight + roof.base + index * 0.003
-    site.scene.within([0, height, 0], 0, () =>
-      drawRoof(site, { ...roof, ...growRect(roof, -inset) }),
-    )
+    for (const seat of seatsOf(roof, crossed)) {
+      site.scene.within([0, height, 0], 0, () =>
+        drawRoof(site, { ...roof, ...growRect(seat, index * 0.0015) }),
+      )
+    }
   })
 }

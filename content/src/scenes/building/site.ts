@@ -21,5 +21,7 @@ export interface Site {
 export const hasDetail = ({ look }: Site, detail: Detail): boolean =>
   look.facade.details.includes(detail)
 
-export const finishesOf = ({ look }: Site, { kind }: DesignRoom): Decor['dry'] =>
-  WET_ROOM_KINDS.includes(kind) ? look.decor.wet : look.decor.dry
+export function finishesOf({ look: { decor } }: Site, { kind }: DesignRoom): Decor['dry'] {
+  if (WET_ROOM_KINDS.includes(kind)) return decor.wet
+  return (kind === 'living' && decor.living) || decor.dry
+}

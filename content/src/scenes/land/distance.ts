@@ -11,7 +11,7 @@ import { add, compass, sub, TAU, UP, type Pair } from '../../kit/vector'
 import type { Setting } from '../looks/gardens'
 import type { Grounds } from './grounds'
 
-const FOREST = material('#47603f', { texture: grit, size: [0.12, 0.8], rough: 1, reflect: 0 })
+const FOREST = material('#47603f', { texture: grit, size: [0.2, 2.5], rough: 1, reflect: 0 })
 const RICE = ['#7f9a3c', '#9aa845', '#b7a84e'].map((color) =>
   material(color, { texture: mottle, size: [2, 2], rough: 1 }),
 )
@@ -102,8 +102,8 @@ export function fillDistance(
       scale: [0.6, 1.1],
     })
     plantBelt(grounds, { species: [shrub], step: 0.05, radius: [40, 48], scale: [1.5, 3] })
-    raiseHills(grounds, 210, 48)
-    return raiseHills(grounds, 520, 165)
+    raiseHills(grounds, 210, 40)
+    return raiseHills(grounds, 520, 130)
   }
   if (setting !== 'street')
     plantBelt(grounds, {

@@ -96,10 +96,12 @@ export class Grounds {
 
   /** Blades of grass, which are worth their cost only near the camera. */
   sow({ x: left, y: back, width, depth }: PlanRect): void {
+    const [eyeX, , eyeZ] = this.scene.camera.eye
     const bare = this.bare.map((rect) => growRect(rect, -0.2))
     for (let x = left + 0.25; x < left + width; x += 0.5) {
       for (let z = back + 0.25; z < back + depth; z += 0.5) {
-        if (anyRectContains(bare, x, z)) continue
+        if (Math.hypot(x - eyeX, z - eyeZ) > this.random(12, 18) || anyRectContains(bare, x, z))
+          continue
         const lushness = fbm(x / 40, z / 40, 9, 9, 3, 0.8)
         this.scene.place(turf(), [x, 0, z], 1, (Math.floor(this.random(0, 4)) * TAU) / 4, [
           0.4 + lushness * 1.2,

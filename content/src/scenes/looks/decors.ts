@@ -15,6 +15,8 @@ interface Finishes {
 export interface Decor {
   dry: Finishes
   wet: Finishes
+  /** For a floor too bold to run through every dry room. */
+  living?: Finishes
   timber: Material
   cabinet: Material
   worktop: Material
@@ -131,7 +133,8 @@ export const DECORS: Record<IdeaStyle, Decor> = {
     ...fabrics('#96623f', '#4b5058', '#c2b59b'),
   },
   colonial: {
-    dry: finishes(tiled('#f0ece2', chequer), paint('#8fae9f')),
+    dry: finishes(boards('#b08a62'), paint('#8fae9f')),
+    living: finishes(tiled('#f0ece2', chequer), paint('#8fae9f')),
     wet: finishes(
       tiled('#f0ece2', chequer, 0.8),
       tiled('#6f9c8e', subwayTiles),

@@ -33,7 +33,7 @@ const TABLE_LEVEL_M = -0.3
 const GAP_M = 1.6
 
 function standOnTable(scene: Scene, angle: number, rise: number): Scene {
-  scene.camera = frame(scene.outline(), { angle, rise, fov: 28, fill: [0.95, 0.92], eyeHeight: 0 })
+  scene.camera = frame(scene.outline(), { angle, rise, fov: 28, fill: [0.915, 0.89], eyeHeight: 0 })
   slab(scene, TABLE_TOP, { x: -200, y: -200, width: 400, depth: 400 }, TABLE_LEVEL_M - 0.1, 0.1)
   return scene
 }
@@ -41,7 +41,7 @@ function standOnTable(scene: Scene, angle: number, rise: number): Scene {
 function layPlinth({ scene, model, look }: Site, plot: PlanRect): void {
   const grounds = new Grounds(scene, seeded(look.seed))
   slab(scene, STOCK.white, growRect(plot, 0.08), TABLE_LEVEL_M, 0.29)
-  slab(scene, STOCK.lawn, plot, -0.1, 0.1, [1.5, 1.45, 1.5])
+  slab(scene, STOCK.lawn, plot, -0.1, 0.1, [1.15, 1.05, 1.7])
   for (const room of model.storeys[0].rooms) {
     if (room.kind === 'carport' || isGardenRoom(room) || model.floorHeight >= UNDERCROFT_HEIGHT_M)
       grounds.pave(room)

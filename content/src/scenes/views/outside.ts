@@ -51,7 +51,7 @@ function openSide(model: DesignModel): number {
 function skyFor(random: Random, { roofs }: DesignModel, angle: number, isDusk: boolean): Sky {
   // A low sun reaches under deep eaves.
   const afternoons = roofs.some(({ overhang }) => overhang > 1) ? 0.7 : 0.25
-  const sky = isDusk ? DUSK : random() < afternoons ? AFTERNOON : MORNING
+  const sky = isDusk ? { ...DUSK, exposure: 1.3 } : random() < afternoons ? AFTERNOON : MORNING
   const hand = Math.sign(angle)
   return {
     ...sky,
@@ -88,8 +88,14 @@ export function buildingScene(idea: LibraryIdea, isDusk: boolean): Scene {
     if (zone.kind === 'planting') drawZone(grounds, zone, look)
   layFrontGarden(grounds, model, look)
   if (isDusk) {
+    // Dark walls need the stronger floodlights.
+    const power = 16 / Math.max(0.18, look.facade.wall.color[1])
     for (const share of [0.25, 0.75])
-      scene.lamp([width * share, 0.4, depth + 5], 16, { direction: [0, 0.5, -1], cone: 0.5 })
+      scene.lamp([width * share, 1.2, depth + 5], power, {
+        direction: [0, 0.7, -1],
+        cone: 0.55,
+        radius: 0.4,
+      })
   } else {
     // A tree outside the frame, whose shadow falls across the foreground.
     const { sunDir } = scene.sky

@@ -24,11 +24,16 @@ export function entryOf<T>(
   return table && Object.hasOwn(table, key) ? table[key] : undefined
 }
 
-const squash = (text: string): string => text.toLowerCase().replace(/[\s_-]+/g, '')
+const squash = (text: string): string =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[\s._-]+/g, '')
 const spellings = new WeakMap<Labels, Map<string, string>>()
 
 /** The id that someone means by an id or a label in either language, singular or plural. */
 export function idFor(labels: Labels, typed: string): string | undefined {
+  if (Object.hasOwn(labels, typed)) return typed
   let known = spellings.get(labels)
   if (!known) {
     const entries = Object.entries(labels)

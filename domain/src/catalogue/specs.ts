@@ -15,9 +15,6 @@ export interface Goods {
   specs: Specs
 }
 
-const SPEC_LABELS: Labels = Object.fromEntries(
-  Object.entries(SPEC_DEFINITIONS).map(([key, { label }]) => [key, label]),
-)
 const FIGURE = /^\d{1,9}(\.\d{1,9})?$/
 const SIDES = /^\d{1,6}(\.\d{1,3})?(x\d{1,6}(\.\d{1,3})?){1,2}$/
 /** What a product is taken for when its price list names no type. */
@@ -40,9 +37,10 @@ export function specChoices(category: string, key: string): Labels | undefined {
   return key === 'type' ? entryOf(PRODUCT_TYPES, category) : specDefinition(key)?.choices
 }
 
-/** A known key in any letter case becomes that key. Any other is kept as typed. */
+/** "Coverage M2" is the known key `coverage_m2`. Any other is kept as typed. */
 export function readSpecKey(typed: string): string {
-  return specDefinition(typed.toLowerCase()) ? typed.toLowerCase() : typed
+  const key = specDefinition(typed) ? typed : typed.toLowerCase().replace(/[\s-]+/g, '_')
+  return specDefinition(key) ? key : typed
 }
 
 function withoutUnit(typed: string, { unit }: SpecDefinition): string {
@@ -74,7 +72,7 @@ export function readSpecValue(category: string, key: string, typed: string): str
 }
 
 export function specLabel(key: string, language: Language): string {
-  return entryOf(SPEC_LABELS, key)?.[language] ?? key
+  return specDefinition(key)?.label[language] ?? key
 }
 
 export function specText(category: string, key: string, value: string, language: Language): string {

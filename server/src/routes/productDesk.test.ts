@@ -104,7 +104,7 @@ describe('an import', () => {
 
   test('tidies known specifications and keeps the rest', async () => {
     await shop.load(
-      `${NEW},spec:Slip,spec:size_cm,spec:colour,spec:coverage_m2,spec:constructor\nSP,tiles,A,box,1,1,r10,๖๐ × ๖๐ cm,เทา,1.440 m²,x`,
+      `${NEW},spec:Slip,spec:size_cm,spec:colour,spec:Coverage M2,spec:constructor\nSP,tiles,A,box,1,1,r10,๖๐ × ๖๐ cm,เทา,1.440 m²,x`,
     )
     await shop.load('sku,spec:pei\nSP,4')
     expect((await shop.stocked('SP')).specs).toEqual({

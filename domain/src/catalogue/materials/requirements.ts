@@ -94,6 +94,7 @@ const BY_ROOM: [BuildingStage, NeedId, Reader][] = [
   ['floors', 'outdoor_tile', sum('outdoorFloorM2')],
   ['floors', 'flooring', (room): number => (isSleeping(room) ? room.dryFloorM2 : 0)],
   ['floors', 'underlay', (room): number => (isSleeping(room) ? room.dryFloorM2 : 0)],
+  ['floors', 'skirting', sum('skirtingM')],
   ['ceilings', 'ceiling_board', sum('dryCeilingM2')],
   ['ceilings', 'damp_ceiling_board', sum('wetCeilingM2')],
   ['ceilings', 'ceiling_frame', sum('dryCeilingM2', 'wetCeilingM2')],
@@ -179,9 +180,14 @@ function insulationOf(model: DesignModel, rooms: MeasuredRoom[]): Requirement {
 
 export function requirementsOf(model: DesignModel): Requirement[] {
   const { rooms, roofs } = measureDesign(model)
+  const eavesM = sumExact(
+    roofs.map((roof) => (roof.covering === 'concrete_slab' ? 0 : roof.eavesM)),
+  ).toNumber()
+  const gutter: Requirement = { need: 'gutter', stage: 'roof', rooms: {}, amount: eavesM }
   return [
     ...BY_ROOM.map((row) => fromRooms(rooms, row)),
     ...fromRoofs(roofs),
+    gutter,
     insulationOf(model, rooms),
   ]
     .filter(({ amount }) => amount > 0)

@@ -66,13 +66,14 @@ function MaterialsPage({
     lines.map(({ unitPrice, toBuy }) => new Exact(unitPrice ?? 0).times(toBuy)),
   )
   const hasInCart = lines.some(({ inCart }) => inCart > 0)
+  const openCart = (): void => stack.navigate('Cart')
 
-  function add(some: ShoppingLine[]): void {
+  function add(some: ShoppingLine[], onSuccess?: () => void): void {
     const { additions, carted } = cartingOf(some)
     if (addToCart.isPending) return
     // Noted first: if the answer is lost, the cart itself shows whether the lines arrived.
     reselect((now) => ({ carted: { ...now.carted, ...carted } }))
-    addToCart.mutate(additions)
+    addToCart.mutate(additions, { onSuccess })
   }
 
   const footer = toPay.gt(0) ? (
@@ -81,13 +82,13 @@ function MaterialsPage({
       label={words.addAll(formatPrice(toPay))}
       busy={addToCart.isPending}
       disabled={!online}
-      onPress={() => add(lines)}
+      onPress={() => add(lines, openCart)}
     />
   ) : (
     <Button
       label={hasInCart ? words.goToCart : words.nothingLeft}
       disabled={!hasInCart}
-      onPress={() => stack.navigate('Cart')}
+      onPress={openCart}
     />
   )
   const actions = (

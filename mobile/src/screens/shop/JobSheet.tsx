@@ -134,30 +134,27 @@ function Job({
           onChange={(isWet) => change({ isWet })}
         />
       )}
+      {parts.length === 0 ? (
+        <Banner
+          tone={input ? 'amber' : 'grey'}
+          message={input ? words.nothingToCover : words.waiting}
+        />
+      ) : (
+        parts.map((part) => (
+          <PartRow
+            key={part.need ?? product.id}
+            part={part}
+            isWanted={wanted.includes(part)}
+            onChange={(isWanted) =>
+              setUnwanted(
+                isWanted ? unwanted.filter((need) => need !== part.need) : [...unwanted, part.need],
+              )
+            }
+          />
+        ))
+      )}
       <Fetched query={query} skeleton={<RowsSkeleton rows={2} />}>
-        {() =>
-          parts.length === 0 ? (
-            <Banner
-              tone={input ? 'amber' : 'grey'}
-              message={input ? words.nothingToCover : words.waiting}
-            />
-          ) : (
-            parts.map((part) => (
-              <PartRow
-                key={part.need ?? product.id}
-                part={part}
-                isWanted={wanted.includes(part)}
-                onChange={(isWanted) =>
-                  setUnwanted(
-                    isWanted
-                      ? unwanted.filter((need) => need !== part.need)
-                      : [...unwanted, part.need],
-                  )
-                }
-              />
-            ))
-          )
-        }
+        {() => null}
       </Fetched>
     </Sheet>
   )

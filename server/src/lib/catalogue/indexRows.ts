@@ -12,8 +12,8 @@ import { sha256 } from '../hash'
 import { nameOf, offered } from './productRecord'
 import { productLexicon, productVector } from './productTerms'
 
-/** Raise the number when `indexRowOf` changes its answer: servers then rebuild as they start. */
-export const INDEX_VERSION = sha256(JSON.stringify([2, productLexicon.words, NEEDS]))
+/** Raise the number when `indexRowOf` or `requirementsOf` changes. Servers rebuild as they start. */
+export const INDEX_VERSION = sha256(JSON.stringify([3, productLexicon.words, NEEDS]))
 
 /** Keeps prices by the m² apart from prices by the metre, with the unmeasured last. */
 const MEASURE_STEP = 1e13

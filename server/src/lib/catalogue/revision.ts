@@ -19,7 +19,11 @@ export interface Fault {
   text: Bilingual
 }
 
-export const tidySku = (typed: string): string => typed.replace(/\p{Cf}/gu, '').trim()
+export const tidySku = (typed: string): string =>
+  typed
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\s/g, ' ')
+    .trim()
 
 function blankProduct(): StockedProduct {
   const unnamed = { nameEn: null, nameTh: null, brand: null, family: null, weightKg: null }
@@ -64,7 +68,10 @@ export function revise(
   const faults: Fault[] = []
   const given = Object.entries(change)
     .filter(([, value]) => value !== undefined)
-    .map(([field, value]) => [field, value === '' ? null : value])
+    .map(([field, value]) => [
+      field,
+      typeof value === 'string' ? value.replace(/\s/g, ' ') || null : value,
+    ])
   const record: StockedProduct = { ...(stored ?? blankProduct()), ...Object.fromEntries(given) }
   record.sku = tidySku(record.sku)
   record.category = readProductCategory(record.category)

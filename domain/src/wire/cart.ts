@@ -41,7 +41,7 @@ export const CartLineChange = z.object({
   /** Only for telling the buyer of a change. It never sets a price. */
   seenPriceTHB: typedBaht().optional(),
   /** Lets Undo put a line back in its place. */
-  addedAt: Moment.optional(),
+  addedAt: Moment.startsWith('2').optional(),
 })
 export type CartLineChange = z.infer<typeof CartLineChange>
 

@@ -95,12 +95,17 @@ export function writeReceipt(
     )
 
     pdf.makeRoom(180)
-    const sumColumns: Column[] = [{ align: 'right', colour: faint }, MONEY]
+    const sumColumns: Column[] = [
+      { align: 'right', colour: faint },
+      { ...MONEY, width: 130 },
+    ]
     const tax = [
       [words.net, formatBaht(netTHB)],
       [words.vat(order.vatRatePct), formatBaht(vatTHB)],
     ]
-    for (const cells of [...sumsOf(order, language), ...tax]) pdf.row(sumColumns, cells)
+    for (const cells of sumsOf(order, language)) pdf.row(sumColumns, cells)
+    pdf.rule()
+    for (const cells of tax) pdf.row(sumColumns, cells)
     pdf.rule(forest)
     const total: Column = { size: 13, bold: true, colour: forest, align: 'right' }
     pdf.row([total, { ...total, width: 130 }], [words.total, formatBaht(order.payTHB)])

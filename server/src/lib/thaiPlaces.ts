@@ -4,6 +4,8 @@ interface Entry {
   place: ThaiPlace
   subdistrict: string
   district: string
+  /** As typed by someone who narrows a common name by its district or province. */
+  narrowed: string[]
 }
 
 /** Romanised names are spaced in many ways: "Bang Na", "Bangna". */
@@ -25,6 +27,7 @@ async function readEntries(): Promise<Record<Language, Entry[]>> {
         place: { subdistrict, district, province, postcode },
         subdistrict: fold(subdistrict),
         district: fold(district),
+        narrowed: [subdistrict + district + province, subdistrict + province].map(fold),
       }))
   }
   return { en: await read(true), th: await read(false) }
@@ -45,6 +48,7 @@ export async function matchPlaces(typed: string, language: Language): Promise<Th
     all.filter(
       ({ subdistrict, district }) => subdistrict.includes(sought) || district.includes(sought),
     ),
+    all.filter(({ narrowed }) => narrowed.some((name) => name.startsWith(sought))),
   ]
   return [...new Set(matches.flat())].map(({ place }) => place)
 }

@@ -57,5 +57,8 @@ test('a postcode or a name offers every match, in the script that was typed', as
   expect(await find('huahin')).toContainEqual(
     expect.objectContaining({ subdistrict: 'Hua Hin', postcode: '77110' }),
   )
+  expect(new Set((await find('หนองบัว เลย')).map(({ province }) => province))).toEqual(
+    new Set(['เลย']),
+  )
   expect(await find('%(')).toEqual([])
 })

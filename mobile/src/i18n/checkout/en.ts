@@ -50,7 +50,6 @@ export const en = {
     title: 'Payment',
     paid: 'Order confirmed',
     thanks: (order: string): string => `Thank you. Your order number is ${order}.`,
-    arrives: 'Delivery',
     viewOrder: 'View order',
     keepShopping: 'Continue shopping',
     confirming: 'Confirming payment',

@@ -50,7 +50,6 @@ export const th: typeof en = {
     title: 'การชำระเงิน',
     paid: 'สั่งซื้อสำเร็จ',
     thanks: (order) => `ขอบคุณที่สั่งซื้อ หมายเลขคำสั่งซื้อ ${order}`,
-    arrives: 'จัดส่ง',
     viewOrder: 'ดูคำสั่งซื้อ',
     keepShopping: 'เลือกซื้อต่อ',
     confirming: 'กำลังยืนยันการชำระเงิน',

@@ -57,7 +57,7 @@ export const DayRail = memo(function DayRail({
 
 const useStyles = makeStyles(({ colors }) => ({
   day: {
-    minWidth: 60,
+    minWidth: 56,
     alignItems: 'center',
     padding: space.sm,
     borderRadius: radius.tile,

@@ -22,6 +22,7 @@ import { PaymentPrompt } from './PaymentPrompt'
 function Confirmation({ order }: { order: Order }): ReactNode {
   const styles = useStyles()
   const { result: words, points } = useWords('checkout')
+  const { expected } = useWords('orders')
   const language = useLanguage()
   const { address, deliveryDay } = order
   return (
@@ -52,7 +53,7 @@ function Confirmation({ order }: { order: Order }): ReactNode {
           <Row top gap="md">
             <IconSquare name="calendar-outline" />
             <Column gap="none" grow>
-              <Text strong>{`${words.arrives} ${shortDay(deliveryDay, language)}`}</Text>
+              <Text strong>{expected(shortDay(deliveryDay, language))}</Text>
               <Text variant="caption" color="second">
                 {formatPostalAddress(address)}
               </Text>

@@ -82,7 +82,7 @@ export const SPEC_DEFINITIONS = {
   base: choice(['Goes on: The surface that it is made for.', 'ใช้กับ: พื้นผิวที่เหมาะกับสินค้านี้'], BASES),
   spread_m2_l: figure(['Spread: The area that a litre covers in one coat.', 'พื้นที่ทา: พื้นที่ที่ทาได้ต่อลิตรในหนึ่งเที่ยว'], both('m²/L', 'ตร.ม./ลิตร'), 'higher'),
   life_years: figure(["Lasts: The maker's figure, until it needs doing again.", 'อายุการใช้งาน: ตามที่ผู้ผลิตระบุ ก่อนต้องทำใหม่'], YEARS, 'higher'),
-  warranty_years: figure(['Warranty: Given by the maker.', 'รับประกัน: โดยผู้ผลิต'], YEARS, 'higher'),
+  warranty_years: figure(['Warranty: How long faults are put right at no charge.', 'รับประกัน: ระยะเวลาที่แก้ไขข้อบกพร่องให้โดยไม่คิดเงิน'], YEARS, 'higher'),
   strength_ksc: figure(['Strength: Crushing load in kg/cm². House slabs use 240.', 'กำลังอัด: หน่วย กก./ตร.ซม. พื้นบ้านนิยมใช้ 240'], both('ksc', 'ksc'), 'higher'),
   aac_class: choice(['Strength class: G4 bears about twice the load of G2.', 'ชั้นคุณภาพ: G4 รับแรงอัดได้ราวสองเท่าของ G2'], coded('G2', 'G4'), 'higher'),
   grade: choice(['Grade: SR is plain bar and SD ribbed. Follow the drawings.', 'ชั้นคุณภาพ: SR คือเหล็กกลม SD คือข้ออ้อย ให้ใช้ตามแบบ'], coded('SR24', 'SD40', 'SD50')),

@@ -1,11 +1,14 @@
+import { once } from 'node:events'
+import { createRequire } from 'node:module'
 import { Readable } from 'node:stream'
 import { setImmediate as nextTurn } from 'node:timers/promises'
+import { Worker } from 'node:worker_threads'
 import { parse } from 'csv-parse'
 import { stringify } from 'csv-stringify/sync'
 import { unzipSync } from 'fflate'
 import iconv from 'iconv-lite'
 import { detect } from 'jschardet'
-import readWorkbook from 'read-excel-file/node'
+import type { Sheet } from 'read-excel-file/node'
 
 export type Table = AsyncIterable<string[]> | Iterable<string[]>
 
@@ -39,6 +42,23 @@ export function unpackedBytes(workbook: Buffer): number {
 function shownAs(cell: unknown): string {
   if (typeof cell === 'number') return String(Number(cell.toPrecision(SIGNIFICANT_DIGITS)))
   return cell instanceof Date ? cell.toISOString().slice(0, 10) : String(cell ?? '')
+}
+
+const WORKBOOK_READER = `
+  const { parentPort, workerData: { library, bytes } } = require('node:worker_threads')
+  require(library).default(Buffer.from(bytes)).then((sheets) => parentPort.postMessage(sheets))`
+
+/** In a thread of its own, since a large workbook takes seconds and cannot be read in parts. */
+async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
+  const library = createRequire(import.meta.url).resolve('read-excel-file/node')
+  const worker = new Worker(WORKBOOK_READER, {
+    eval: true,
+    execArgv: [],
+    workerData: { library, bytes },
+    resourceLimits: { maxOldGenerationSizeMb: 768 },
+  })
+  const [sheets] = await once(worker, 'message').finally(() => worker.terminate())
+  return sheets
 }
 
 async function* inChunks(bytes: Buffer): AsyncGenerator<Buffer> {

@@ -1,3 +1,4 @@
+import { NEED_IDS, NEEDS } from '@saoek/domain'
 import type { IndexRow } from '../lib/catalogue/indexRows'
 import type { Tx } from '../lib/db'
 
@@ -54,24 +55,31 @@ export async function addSpellings(tx: Tx, words: string[]): Promise<void> {
   ])
 }
 
-export async function refreshSummaries(tx: Tx): Promise<void> {
-  await tx.query(`
-    DELETE FROM product_shelves;
-    INSERT INTO product_shelves
-    SELECT kind, category, count(*), (
-      SELECT (p.pictures -> 0) - 'id' FROM product_listings l JOIN products p ON p.id = l.product_id
-      WHERE l.category = shelf.category AND l.kind = shelf.kind AND p.pictures <> '[]'
-      ORDER BY l.position LIMIT 1)
-    FROM product_listings shelf GROUP BY kind, category;
-
-    DELETE FROM need_tiers;
-    INSERT INTO need_tiers
-    SELECT need, place - 1, rate_thb
-    FROM (SELECT need, percentile_disc(ARRAY[${TIER_PERCENTILES}]) WITHIN GROUP (ORDER BY rate_thb) AS rates
-      FROM product_needs GROUP BY need) AS spread,
-      unnest(rates) WITH ORDINALITY AS tier (rate_thb, place);
-
-    SELECT gin_clean_pending_list('product_listings_terms');`)
+/** The shelves of some categories, and the tiers of the needs that they meet. */
+export async function refreshSummaries(tx: Tx, categories: string[]): Promise<void> {
+  await tx.query('DELETE FROM product_shelves WHERE category = ANY ($1)', [categories])
+  await tx.query(
+    `INSERT INTO product_shelves
+     SELECT kind, category, count(*), (
+       SELECT (p.pictures -> 0) - 'id' FROM product_listings l JOIN products p ON p.id = l.product_id
+       WHERE l.category = shelf.category AND l.kind = shelf.kind AND p.pictures <> '[]'
+       ORDER BY l.position LIMIT 1)
+     FROM product_listings shelf WHERE category = ANY ($1) GROUP BY kind, category`,
+    [categories],
+    { replan: true },
+  )
+  const needs = NEED_IDS.filter((need) => categories.includes(NEEDS[need].category))
+  await tx.query('DELETE FROM need_tiers WHERE need = ANY ($1)', [needs])
+  await tx.query(
+    `INSERT INTO need_tiers SELECT need, place - 1, rate_thb
+     FROM (SELECT need, percentile_disc($2::float8[]) WITHIN GROUP (ORDER BY rate_thb) AS rates
+       FROM product_needs WHERE need = ANY ($1) GROUP BY need) AS spread,
+       unnest(rates) WITH ORDINALITY AS tier (rate_thb, place)`,
+    [needs, TIER_PERCENTILES],
+    { replan: true },
+  )
+  // Until new terms are merged into the index, every search reads through all of them.
+  await tx.query(`SELECT gin_clean_pending_list('product_listings_terms')`)
 }
 
 export async function refreshStatistics(tx: Tx): Promise<void> {

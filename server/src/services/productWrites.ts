@@ -64,6 +64,11 @@ async function list(tx: Tx, revisions: Revision[]): Promise<void> {
   await writing
   await addSpellings(tx, spellingsIn(runsSeen))
   if (revisions.length >= ROWS_A_STATEMENT) await refreshStatistics(tx)
+  const categories = revisions.flatMap(({ record, stored = record }) => [
+    record.category,
+    stored.category,
+  ])
+  await refreshSummaries(tx, [...new Set(categories)])
 }
 
 /** The caller holds the catalogue's lock. */
@@ -86,7 +91,6 @@ export async function saveRevisions(tx: Tx, revisions: Revision[]): Promise<void
         stock: changed.includes('stock') ? record.stock : null,
       })),
     )
-  await refreshSummaries(tx)
 }
 
 /** Creates a product, or changes the one with this `id`. */
@@ -126,6 +130,5 @@ export function rebuildStaleIndex({ db }: Backend): Promise<void> {
         tx,
         (await findProducts(tx, ids)).map((record) => ({ record, stored: record, changed: [] })),
       )
-    await refreshSummaries(tx)
   })
 }

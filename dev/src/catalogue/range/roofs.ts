@@ -1,5 +1,5 @@
 import { BRANDS } from '../brands'
-import { everyPair, inColour, line, shelfPrice, sized, type Pair, type Sample } from '../sample'
+import { everyPair, inColour, line, sized, type Pair, type Sample } from '../sample'
 
 const { chaikha, lekPhupha, riapNian, romyen, maiLamun } = BRANDS
 type Specs = Record<string, string | number>

@@ -6,8 +6,9 @@ import { seeded } from '@saoek/content/kit/random'
 import { profile } from '@saoek/content/kit/sanitary'
 import { mottle, ripples } from '@saoek/content/kit/textures'
 import { add, grey, TAU, type Pair, type Vector } from '@saoek/content/kit/vector'
+import { border } from '@saoek/content/scenes/frames'
 import { DARK, finishOf, glossy, gritty, plastic, swatch } from './finishes'
-import { barrel, folded, surround, type Shape } from './forms'
+import { barrel, folded, type Shape } from './forms'
 
 const MILL_STEEL = material('#6a6f76', { metal: 0.7, rough: 0.45 })
 const PYRAMID = profile(-2, 0, 0, 0, 2, 0, -1, 1, 1, 1, 0, 2)
@@ -49,7 +50,7 @@ export const screenBlock: Shape = (scene, { style, colour }) => {
     bump: 0.012,
   })
   for (const [x, y] of profile(0, 0, 0.195, 0, 0, 0.192, 0.195, 0.192)) {
-    surround(scene, skin, [x, y, 0], [0.19, 0.19, 0.08], 0.016)
+    border(scene, skin, [x, y, 0], [0.19, 0.19, 0.08], 0.016)
     if (style) scene.box(pane, [x + 0.01, y + 0.01, 0.004], [0.17, 0.17, 0.072])
     else
       barrel(

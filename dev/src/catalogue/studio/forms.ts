@@ -109,16 +109,3 @@ export function curve(...points: Vector[]): Vector[] {
     return points.reduce<Vector>((sum, point, k) => add(sum, point, weights[k]), [0, 0, 0])
   })
 }
-
-/** Four bars round an upright opening. */
-export function surround(
-  mesh: Mesh,
-  skin: Material,
-  [x, y, z]: Vector,
-  [width, height, depth]: Vector,
-  bar: number,
-): void {
-  for (const left of [x, x + width - bar]) mesh.box(skin, [left, y, z], [bar, height, depth])
-  for (const foot of [y, y + height - bar])
-    mesh.box(skin, [x + bar, foot, z], [width - 2 * bar, bar, depth])
-}

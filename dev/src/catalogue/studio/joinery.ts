@@ -3,8 +3,9 @@ import type { Mesh } from '@saoek/content/kit/mesh'
 import { profile } from '@saoek/content/kit/sanitary'
 import { bake } from '@saoek/content/kit/textures'
 import { grey } from '@saoek/content/kit/vector'
+import { border } from '@saoek/content/scenes/frames'
 import { DARK, finishOf, plastic, STEEL } from './finishes'
-import { barrel, blob, surround, type Shape } from './forms'
+import { barrel, blob, type Shape } from './forms'
 
 const glint = bake(256, (u, v) => [
   0.72 + 0.2 * Math.sin((u - v) * Math.PI) ** 8 + 0.08 * Math.sin((u - v) * Math.PI * 3) ** 2,
@@ -36,9 +37,9 @@ export const door: Shape = (scene, { style, colour }) => {
     for (let i = 0; i < 6; i++) scene.box(leaf, [0, i * 0.335, 0.001], [0.8, 0.323, 0.04])
   else if (style === 'slit') {
     scene.box(leaf, [0, 0, 0.001], [0.8, 2, 0.04])
-    surround(scene, STEEL, [0.14, 0.3, 0.04], [0.16, 1.45, 0.008], 0.012)
+    border(scene, STEEL, [0.14, 0.3, 0.04], [0.16, 1.45, 0.008], 0.012)
     scene.box(PANE, [0.15, 0.31, 0.04], [0.14, 1.43, 0.004])
-  } else surround(scene, leaf, [0, 0, 0.001], [0.8, 2, 0.044], style === 'frosted' ? 0.08 : 0.11)
+  } else border(scene, leaf, [0, 0, 0.001], [0.8, 2, 0.044], style === 'frosted' ? 0.08 : 0.11)
   if (style === 'panel') {
     scene.box(leaf, [0.36, 0.11, 0.001], [0.08, 1.78, 0.043])
     scene.box(leaf, [0.11, 0.82, 0.001], [0.58, 0.14, 0.044])
@@ -59,10 +60,10 @@ export const glazing: Shape = (scene, { style, colour, size = [120, 110] }) => {
   const frame = finishOf(colour)
   const [half, tall] = [width / 2 - 0.04, height - 0.08]
   const sash = (x: number, z: number, wide: number, pane = PANE): void => {
-    surround(scene, frame, [x, 0.04, z], [wide, tall, 0.03], 0.045)
+    border(scene, frame, [x, 0.04, z], [wide, tall, 0.03], 0.045)
     scene.box(pane, [x + 0.02, 0.06, z + 0.01], [wide - 0.04, tall - 0.04, 0.006])
   }
-  surround(scene, frame, [0, 0, 0], [width, height, 0.09], 0.04)
+  border(scene, frame, [0, 0, 0], [width, height, 0.09], 0.04)
   if (style === 'louvre')
     for (let y = 0.05; y < height - 0.12; y += 0.095)
       scene.prism(

@@ -6,7 +6,7 @@ import { seeded } from '@saoek/content/kit/random'
 import { profile } from '@saoek/content/kit/sanitary'
 import { artwork } from '@saoek/content/kit/textures'
 import { add, compass, grey, mul, ORIGIN, TAU } from '@saoek/content/kit/vector'
-import { DARK, glossy, gritty, plastic, STEEL, swatch, WHITE } from './finishes'
+import { DARK, glossy, gritty, STEEL, swatch, WHITE } from './finishes'
 import { barrel, blob, curve, hoop, type Shape, type Subject } from './forms'
 
 /** A label `width` by 1000, whose print spans the middle `span` of it. */

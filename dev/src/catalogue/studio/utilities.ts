@@ -2,8 +2,9 @@ import { times } from '@saoek/content/kit/lists'
 import { material } from '@saoek/content/kit/material'
 import { profile } from '@saoek/content/kit/sanitary'
 import { add, compass, grey, ORIGIN, type Pair, type Vector } from '@saoek/content/kit/vector'
+import { border } from '@saoek/content/scenes/frames'
 import { DARK, finishOf, glossy, plastic, STEEL, WHITE } from './finishes'
-import { barrel, blob, curve, hoop, surround, type Shape } from './forms'
+import { barrel, blob, curve, hoop, type Shape } from './forms'
 
 export const fitting: Shape = (scene, { style, colour }) => {
   const pvc = plastic(colour)
@@ -133,7 +134,7 @@ export const lamp: Shape = (scene, { style, colour }) => {
     return { rise: 0.2 }
   }
   if (style === 'square') {
-    surround(scene, WHITE, [-0.075, 0, 0], [0.15, 0.15, 0.008], 0.018)
+    border(scene, WHITE, [-0.075, 0, 0], [0.15, 0.15, 0.008], 0.018)
     scene.box(lit, [-0.06, 0.015, 0], [0.12, 0.12, 0.004])
   } else {
     barrel(

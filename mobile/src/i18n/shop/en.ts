@@ -26,7 +26,6 @@ export const en = {
   empty: { title: 'Nothing here yet', body: 'Products appear as soon as the shop adds them.' },
   filters: {
     title: 'Filter and sort',
-    open: 'Filter and sort',
     sort: 'Sort by',
     reset: 'Reset filters',
     show: (total: string): string => `Show ${total}`,
@@ -53,6 +52,7 @@ export const en = {
     best: 'Best',
     dropped: 'An item is no longer sold, and has left the comparison',
     add: 'Add',
+    quote: 'Quote',
     addNamed: (name: string): string => `Add ${name} to the cart`,
   },
   room: {
@@ -64,7 +64,7 @@ export const en = {
     forget: 'Forget this room',
     wet: 'Bathroom or wet room',
     wetHint: 'Adds waterproofing under the tile',
-    openingsHint: 'A door is about 1.6 m², and a window 1.3 m².',
+    openingsHint: 'Openings are doors and windows: about 1.6 m² a door, and 1.3 m² a window.',
     cost: {
       floor: 'Your floor',
       walls: 'Your walls',
@@ -90,7 +90,7 @@ export const en = {
       widthM: 'Width',
       depthM: 'Depth',
       heightM: 'Height',
-      openingsM2: 'Doors and windows',
+      openingsM2: 'Openings',
       eavesM: 'Eaves',
       pitch: 'Pitch',
       thicknessCm: 'Thickness',

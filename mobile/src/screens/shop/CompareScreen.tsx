@@ -73,7 +73,7 @@ function Comparison({ products }: { products: Product[] }): ReactNode {
         grow
         style={styles.button}
         icon={isService ? undefined : 'cart-outline'}
-        label={isService ? detail.quote : words.add}
+        label={isService ? words.quote : words.add}
         spoken={isService ? `${detail.quote}: ${product.name}` : words.addNamed(product.name)}
         disabled={!isService && product.stock === 0}
         onPress={() => choose(product)}

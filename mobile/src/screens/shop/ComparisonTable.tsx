@@ -22,8 +22,28 @@ interface ComparisonTableProps {
   children?: ReactNode
 }
 
+interface RowProps {
+  row: ComparisonRow
+  products: Product[]
+}
+
+/** Sentences are too long for a column, so each product's stand under its name. */
+function Lists({ row, products }: RowProps): ReactNode {
+  const styles = useStyles()
+  return row.cells.map(({ text }, index) => (
+    <View key={products[index].id} style={styles.list}>
+      <Text variant="caption" strong>
+        {products[index].name}
+      </Text>
+      <Text variant="caption" color="second">
+        {text?.replace(/^/gm, '• ') ?? '–'}
+      </Text>
+    </View>
+  ))
+}
+
 /** Its label spans the columns, so that four of them fit a small phone with nothing off the side. */
-function TableRow({ row, products }: { row: ComparisonRow; products: Product[] }): ReactNode {
+function TableRow({ row, products }: RowProps): ReactNode {
   const styles = useStyles()
   const { best } = useWords('shop').compare
   return (
@@ -38,42 +58,46 @@ function TableRow({ row, products }: { row: ComparisonRow; products: Product[] }
           </Text>
         )}
       </View>
-      <View style={styles.columns}>
-        {row.cells.map(({ text, isBest }, index) => {
-          const [value, ...notes] = (text ?? '–').split('\n')
-          return (
-            <View
-              key={products[index].id}
-              accessible
-              role="group"
-              aria-label={[products[index].name, text ?? '–', isBest ? best : ''].join(', ')}
-              style={[styles.cell, index > 0 && styles.divided, isBest && styles.best]}
-            >
-              <Text
-                variant="caption"
-                strong={isBest}
-                align="center"
-                color={isBest ? 'green' : 'text'}
+      {row.key === 'includes' ? (
+        <Lists row={row} products={products} />
+      ) : (
+        <View style={styles.columns}>
+          {row.cells.map(({ text, isBest }, index) => {
+            const [value, ...notes] = (text ?? '–').split('\n')
+            return (
+              <View
+                key={products[index].id}
+                accessible
+                role="group"
+                aria-label={[products[index].name, text ?? '–', isBest ? best : ''].join(', ')}
+                style={[styles.cell, index > 0 && styles.divided, isBest && styles.best]}
               >
-                {value}
-              </Text>
-              {notes.map((note) => (
-                <Text key={note} variant="caption" color="second" align="center">
-                  {note}
+                <Text
+                  variant="caption"
+                  strong={isBest}
+                  align="center"
+                  color={isBest ? 'green' : 'text'}
+                >
+                  {value}
                 </Text>
-              ))}
-              {isBest && (
-                <Row gap="xs" style={styles.mark}>
-                  <Icon name="checkmark-circle" size={14} color="green" />
-                  <Text variant="tag" color="green">
-                    {best}
+                {notes.map((note) => (
+                  <Text key={note} variant="caption" color="second" align="center">
+                    {note}
                   </Text>
-                </Row>
-              )}
-            </View>
-          )
-        })}
-      </View>
+                ))}
+                {isBest && (
+                  <Row gap="xs" style={styles.mark}>
+                    <Icon name="checkmark-circle" size={14} color="green" />
+                    <Text variant="tag" color="green">
+                      {best}
+                    </Text>
+                  </Row>
+                )}
+              </View>
+            )
+          })}
+        </View>
+      )}
     </View>
   )
 }
@@ -137,6 +161,7 @@ const useStyles = makeStyles(({ colors }) => ({
   scroll: { paddingVertical: space.md, gap: space.sm },
   label: { paddingHorizontal: space.md, paddingVertical: 6, backgroundColor: colors.inset },
   cell: { flex: 1, justifyContent: 'center', paddingHorizontal: 2, paddingVertical: 10 },
+  list: { paddingHorizontal: space.md, paddingVertical: space.sm },
   divided: { borderLeftWidth: 1, borderColor: colors.outline },
   best: { backgroundColor: colors.greenTint },
   mark: { justifyContent: 'center' },

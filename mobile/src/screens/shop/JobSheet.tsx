@@ -113,7 +113,7 @@ function Job({
       )}
       <Row top wrap>
         {fields.map(({ name, error }) => (
-          <View key={name} style={name === 'openingsM2' ? styles.wideField : styles.field}>
+          <View key={name} style={styles.field}>
             <TextField
               label={words.figures[name]}
               suffix={words.units[name]}
@@ -168,6 +168,5 @@ export function JobSheet(props: JobSheetProps): ReactNode {
 
 const styles = StyleSheet.create({
   field: { flexGrow: 1, flexBasis: '28%' },
-  wideField: { flexGrow: 1, flexBasis: '42%' },
   part: { marginLeft: -space.md },
 })

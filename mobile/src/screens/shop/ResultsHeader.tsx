@@ -66,7 +66,7 @@ export function ResultsHeader({
         <Text variant="heading" role="status" grow>
           {page && words.count(groupDigits(page.total))}
         </Text>
-        <Chip icon="options-outline" label={words.filters.open} onPress={onOpenFilters} />
+        <Chip icon="options-outline" label={words.filters.title} onPress={onOpenFilters} />
       </Row>
       <ChipCloud>
         {sort !== 'relevance' && (

@@ -8,8 +8,8 @@ import { buildingScene, gardenScene } from './views/outside'
 /** Covers get the most, since they are seen first and most often. */
 const EFFORT: Record<PictureView, Pick<SceneData, 'width' | 'samples' | 'bounces'>> = {
   street: { width: 1200, samples: 6, bounces: 3 },
-  eye_level: { width: 1200, samples: 8, bounces: 5 },
-  dusk: { width: 1080, samples: 4, bounces: 2 },
+  eye_level: { width: 1200, samples: 6, bounces: 5 },
+  dusk: { width: 1000, samples: 4, bounces: 2 },
   cutaway: { width: 1080, samples: 5, bounces: 3 },
 }
 

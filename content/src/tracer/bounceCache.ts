@@ -20,7 +20,7 @@ const mixIn = (key: number, value: number): number => hash((key + Math.floor(val
 const nearest = (value: number): number => Math.floor(value + 0.5)
 
 /**
- * The first sample of each pixel follows whole paths and records, cell by cell, the light it found
+ * A few scouting samples follow whole paths and record, cell by cell, the light that they found
  * after one bounce. Later samples stop at that bounce and read the cell.
  */
 export class BounceCache {

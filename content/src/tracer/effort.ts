@@ -3,12 +3,14 @@ import type { SceneData } from './sceneData'
 
 /** The summed change in surface colour and normal that counts as an edge. */
 const EDGE = 0.14
-/** Rooms behind glass are dim, and so noisier. */
-const GLASS_FACTOR = 1.34
 
 /** Leaves and grass are all edges, but they hide their own noise. */
 const isGreenery = (film: Float32Array, at: number): boolean =>
   film[at + 1] > 0.9 * film[at] && film[at + 1] > 2.2 * film[at + 2]
+
+/** How many samples a pixel gets where there is no edge. */
+export const plainSamples = ({ samples }: Pick<SceneData, 'samples'>): number =>
+  Math.min(samples, Math.max(2, 2 * Math.round(samples / 5)))
 
 function contrast(film: Float32Array, here: number, there: number): number {
   let sum = 0
@@ -28,23 +30,25 @@ export function allotSamples(
   counts: Uint8Array,
   { width, height, samples }: SceneData,
 ): void {
-  const few = Math.min(samples, Math.max(2, 2 * Math.round(samples / 5)))
+  const few = plainSamples({ samples })
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
       const at = (y * width + x) * FILM.stride
       let isEdge = false
-      let isAllLeaves = true
+      let greenery = 0
       for (let row = Math.max(0, y - 1); row <= Math.min(height - 1, y + 1); row++) {
         for (let column = Math.max(0, x - 1); column <= Math.min(width - 1, x + 1); column++) {
           const beside = (row * width + column) * FILM.stride
           isEdge ||= contrast(film, at, beside) > EDGE
-          isAllLeaves &&= isGreenery(film, beside + FILM.albedo)
+          if (isGreenery(film, beside + FILM.albedo)) greenery++
         }
       }
       const isSky =
         !film[at + FILM.normal] && !film[at + FILM.normal + 1] && !film[at + FILM.normal + 2]
-      if (film[at + FILM.behindGlass]) counts[y * width + x] = samples * GLASS_FACTOR
-      else if (isEdge && !isAllLeaves) counts[y * width + x] = samples
+      if (isEdge && greenery < 8)
+        counts[y * width + x] = greenery ? Math.min(samples, few + 2) : samples
+      // Rooms behind glass are dim, and so noisier.
+      else if (film[at + FILM.behindGlass]) counts[y * width + x] = Math.min(samples, 2 * few)
       else counts[y * width + x] = isSky ? 1 : few
     }
   }

@@ -1,5 +1,6 @@
 import { BounceCache } from './bounceCache'
 import { Camera } from './camera'
+import { plainSamples } from './effort'
 import type { Mesh } from './hit'
 import { Lamps } from './lamps'
 import { prepareMaterial } from './material'
@@ -12,6 +13,7 @@ import type { Trees } from './trees'
 
 export interface World {
   scene: SceneData
+  plainSamples: number
   caster: RayCaster
   meshes: Mesh[]
   camera: Camera
@@ -31,6 +33,7 @@ export function openWorld(scene: SceneData, trees: Trees, bounceCells: Uint32Arr
   }))
   return {
     scene,
+    plainSamples: plainSamples(scene),
     caster,
     meshes,
     camera: new Camera(scene),

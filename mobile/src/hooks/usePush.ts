@@ -6,8 +6,9 @@ import { useOnline } from '../lib/connection'
 import { rootNavigation } from '../navigation/hooks'
 import { openNotification } from './notifications'
 
-function isOnScreen({ targetId }: InboxNotification): boolean {
-  return Object.values<unknown>(rootNavigation.getCurrentRoute()?.params ?? {}).includes(targetId)
+function isOfOpenChat({ targetId }: InboxNotification): boolean {
+  const route = rootNavigation.getCurrentRoute()
+  return route?.name === 'Chat' && route.params.id === targetId
 }
 
 async function listen(): Promise<(() => void) | undefined> {
@@ -16,7 +17,7 @@ async function listen(): Promise<(() => void) | undefined> {
   // Failing here takes the app offline, and coming back online registers again.
   await pushGateway.register().catch(() => undefined)
   const stopReceiving = pushGateway.onReceive(
-    (notification) => isOnScreen(notification) || alerts.raise(notification),
+    (notification) => isOfOpenChat(notification) || alerts.raise(notification),
   )
   return () => {
     stopReceiving()

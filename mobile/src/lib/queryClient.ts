@@ -1,5 +1,6 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query'
-import { isRefusal, messageOf } from '../api/failure'
+import { ApiFailure, isRefusal, messageOf } from '../api/failure'
+import { reportCrash } from './crashReports'
 import { toast } from './feedback'
 
 declare module '@tanstack/react-query' {
@@ -25,6 +26,7 @@ export const queryClient = new QueryClient({
   },
   mutationCache: new MutationCache({
     onError: (error, _input, _context, mutation) => {
+      if (!(error instanceof ApiFailure)) reportCrash(error)
       if (!mutation.meta?.quiet) toast.problem(messageOf(error))
     },
   }),

@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util'
 import { readSettings, SetupError } from '@saoek/server/config/settings'
 import { createLog } from '@saoek/server/lib/log'
 import { oneServerAtATime } from '@saoek/server/lib/migrate'
-import { openBackend, startServer, stopOnSignal } from '@saoek/server/server'
+import { collectGarbageEarly, openBackend, startServer, stopOnSignal } from '@saoek/server/server'
 import { signInAt } from './client'
 import { DEV_PORT, REPOSITORY } from './places'
 import { loadSamples } from './samples'
@@ -28,6 +28,7 @@ function lanAddress(): string {
 }
 
 async function launch(): Promise<void> {
+  collectGarbageEarly()
   const scratch = flags.scratch ? await createScratchStorage() : undefined
   Object.assign(process.env, scratch?.variables)
   const dataDir = resolve(REPOSITORY, process.env.DATA_DIR || '.data')

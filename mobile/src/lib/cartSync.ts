@@ -8,15 +8,16 @@ import {
   type CartShortage,
 } from '@saoek/domain'
 import { replaceEqualDeep } from '@tanstack/react-query'
+import { randomUUID } from 'expo-crypto'
 import { call } from '../api/client'
 import { isRefusal } from '../api/failure'
 import { useCartStore } from '../store/cart'
 import { useSession } from '../store/session'
-import { withAttemptKey } from './attemptKeys'
 import { toast } from './feedback'
 
 const DOUBLE_TAP_MS = 600
 
+const additionKeys = new Map<string, string>()
 let lastTurn: Promise<unknown> = Promise.resolve()
 
 /** The cart's requests go one at a time, so that the newest reply is always the last. */
@@ -64,13 +65,17 @@ export function syncCart(): Promise<void> {
   return inTurn(() => sendEdits().then(() => mirror(call(getCart))))
 }
 
+/** The same addition keeps its key until just after it succeeds, so a retry or a double tap adds once. */
 export function addLinesToCart(additions: CartAddition[]): Promise<CartShortage[]> {
   const body = { lines: additions.map(({ productId, qty }) => ({ productId, qty })) }
-  const send = async (idempotencyKey: string): Promise<CartShortage[]> => {
+  const sameness = JSON.stringify(body)
+  const idempotencyKey = additionKeys.get(sameness) ?? randomUUID()
+  additionKeys.set(sameness, idempotencyKey)
+  return inTurn(async () => {
     await sendEdits()
     const reply = call(addCartLines, { body, idempotencyKey })
     await mirror(reply.then(({ cart }) => cart))
+    setTimeout(() => additionKeys.delete(sameness), DOUBLE_TAP_MS)
     return (await reply).shortages
-  }
-  return withAttemptKey(body, (key) => inTurn(() => send(key)), DOUBLE_TAP_MS)
+  })
 }

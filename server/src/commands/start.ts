@@ -1,7 +1,7 @@
 import { readSettings } from '../config/settings'
 import { createLog } from '../lib/log'
 import { loadPaymentAdapter } from '../lib/payments'
-import { openBackend, startServer, stopOnSignal } from '../server'
+import { collectGarbageEarly, openBackend, startServer, stopOnSignal } from '../server'
 
 export async function checkSettings(): Promise<void> {
   const { PAYMENT_ADAPTER } = readSettings(process.env)
@@ -11,6 +11,7 @@ export async function checkSettings(): Promise<void> {
 
 export async function start(): Promise<void> {
   const settings = readSettings(process.env)
+  collectGarbageEarly()
   const server = await startServer(await openBackend(settings, createLog(settings.LOG_LEVEL)))
   stopOnSignal(server.stop)
   if (!settings.PAYMENT_ADAPTER) console.error('No PAYMENT_ADAPTER is set, so Pay is disabled.')

@@ -1,7 +1,6 @@
 import { readdir } from 'node:fs/promises'
 import { parse } from 'node:path'
 import { fileURLToPath } from 'node:url'
-import { runner } from 'node-pg-migrate'
 import type { Database, Db } from './db'
 
 const MIGRATIONS_DIR = fileURLToPath(new URL('../migrations', import.meta.url))
@@ -20,6 +19,8 @@ export async function appliedMigrations(db: Db): Promise<string[]> {
 
 /** Applies the migrations not yet run, or only the next `count` of them. */
 export async function migrate(db: Database, count?: number): Promise<void> {
+  if (String(await appliedMigrations(db)) === String(await knownMigrations())) return
+  const { runner } = await import('node-pg-migrate')
   const dbClient = await db.pool.connect()
   try {
     await runner({

@@ -59,6 +59,16 @@ test.each([
   })
 })
 
+test('a photo of over 110 megapixels is refused by its header', async () => {
+  const vast = Buffer.from(jpeg)
+  const size = vast.lastIndexOf('ffc0', undefined, 'hex') + 5
+  for (const side of [size, size + 2]) vast.writeUInt16BE(11_000, side)
+  expect(await owner.upload('/uploads', vast, 'vast.jpg')).toMatchObject({
+    status: 413,
+    body: { code: 'photo_too_large' },
+  })
+})
+
 test('a private link opens one file, for a short time', async () => {
   const [first, second] = [
     (await owner.upload('/uploads', jpeg, 'a.jpg')).body,

@@ -1,5 +1,5 @@
 import { openBrowserAsync } from 'expo-web-browser'
-import { formatBaht, type Order, type OrderRequest } from '@saoek/domain'
+import { formatBaht, type Order } from '@saoek/domain'
 import { useEffect, useState, type ReactNode } from 'react'
 import { ActivityIndicator } from 'react-native'
 import { Button } from '../../components/Button'
@@ -9,7 +9,7 @@ import { Column, Row } from '../../components/Layout'
 import type { NoticeProps } from '../../components/Notice'
 import { Tag } from '../../components/Tag'
 import { Text } from '../../components/Text'
-import { sameAgain } from '../../hooks/orders'
+import { sameAgain, type Payable } from '../../hooks/payment'
 import { useWords } from '../../i18n'
 import { useOnline } from '../../lib/connection'
 import { useStack } from '../../navigation/hooks'
@@ -41,7 +41,7 @@ export function PaymentPrompt({
   const { colors } = useTheme()
   const stack = useStack()
   const online = useOnline()
-  const [target, setTarget] = useState<Order | OrderRequest>()
+  const [target, setTarget] = useState<Payable>()
   const { declineReason, confirmUrl } = order
   const confirming = order.paymentState === 'confirming'
 

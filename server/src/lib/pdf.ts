@@ -112,10 +112,18 @@ export class PdfWriter {
   }
 
   private linesOf(text: string, width: number, { size = 10, bold }: TextStyle): string[] {
-    this.doc.font(bold ? SARABUN.bold : SARABUN.regular).fontSize(size)
+    this.doc.font(bold ? 'bold' : 'regular').fontSize(size)
     return breakLines(text, (line) => this.doc.widthOfString(line) <= width)
   }
 }
+
+/** Reading a font's tables takes longer than writing a page, so every document shares them. */
+async function openFonts(): Promise<Record<keyof typeof SARABUN, unknown>> {
+  const { openSync } = await import('fontkit')
+  return { regular: openSync(SARABUN.regular), bold: openSync(SARABUN.bold) }
+}
+
+let fonts: ReturnType<typeof openFonts> | undefined
 
 /** Every page's foot carries `title` and the page number. */
 export async function writePdf(
@@ -124,6 +132,9 @@ export async function writePdf(
 ): Promise<Buffer> {
   const { default: PDFDocument } = await import('pdfkit')
   const doc = new PDFDocument({ size: 'A4', margin: 0, bufferPages: true, info: { Title: title } })
+  // pdfkit takes an opened font, which its published types leave out.
+  for (const [name, font] of Object.entries(await (fonts ??= openFonts())))
+    doc.registerFont(name, font as never)
   const pdf = new PdfWriter(doc)
   await write(pdf)
   const { count } = doc.bufferedPageRange()

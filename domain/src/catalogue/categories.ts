@@ -1,5 +1,5 @@
 import type { Bilingual, Language } from '../common'
-import { both, entryOf, idFor, type Labels } from './labels'
+import { both, byOtherName, entryOf, idFor, type Labels } from './labels'
 import type { SpecKey } from './specDefinitions'
 
 export interface ProductCategory {
@@ -68,8 +68,28 @@ export function productCategory(id: string): ProductCategory | undefined {
   return entryOf(PRODUCT_CATEGORIES, id)
 }
 
+const categoryAlsoCalled = byOtherName({
+  tiles: 'floor tile, wall tile, กระเบื้องปูพื้น, กระเบื้องพื้น, กระเบื้องผนัง, กระเบื้องบุผนัง, กระเบื้องเซรามิก',
+  paint: 'สีทาบ้าน, สีทาอาคาร',
+  sanitary: 'bathroom, ห้องน้ำ, เครื่องสุขภัณฑ์',
+  cement: 'ปูนซีเมนต์, ซีเมนต์, ปูนสำเร็จรูป',
+  blocks: 'brick, อิฐ, อิฐบล็อก, อิฐมวลเบา',
+  roofing: 'roof, roof tile, กระเบื้องหลังคา, วัสดุมุงหลังคา',
+  flooring: 'floor covering, พื้นไม้, กระเบื้องยาง, วัสดุปูพื้น',
+  adhesive: 'tile adhesive, กาว, ปูนกาว, กาวซีเมนต์',
+  grout: 'ยาแนว, กาวยาแนว',
+  waterproofing: 'วัสดุกันซึม',
+  boards: 'ceiling, gypsum, ฝ้า, ฝ้าเพดาน, ยิปซัม, ยิปซั่ม',
+  insulation: 'ฉนวนกันความร้อน',
+  steel: 'เหล็กเส้น, เหล็กรูปพรรณ',
+  concrete: 'คอนกรีต, หินทราย',
+  plumbing: 'งานประปา, ระบบประปา, อุปกรณ์ประปา',
+  electrical: 'งานไฟฟ้า, ระบบไฟฟ้า, อุปกรณ์ไฟฟ้า',
+  tools: 'เครื่องมือช่าง',
+})
+
 export function readProductCategory(typed: string): string {
-  return idFor(PRODUCT_CATEGORY_LABELS, typed) ?? typed
+  return idFor(PRODUCT_CATEGORY_LABELS, typed) ?? categoryAlsoCalled(typed) ?? typed
 }
 
 export function productCategoryLabel(id: string, language: Language): string {

@@ -31,6 +31,17 @@ const squash = (text: string): string =>
     .replace(/[\s._-]+/g, '')
 const spellings = new WeakMap<Labels, Map<string, string>>()
 
+/** Finds an id by any of its other names, given as `{ id: 'one, another' }`. */
+export function byOtherName(names: Record<string, string>): (typed: string) => string | undefined {
+  const singular = (name: string): string => squash(name).replace(/s$/, '')
+  const ids = new Map(
+    Object.entries(names).flatMap(([id, listed]) =>
+      listed.split(', ').map((name) => [singular(name), id] as const),
+    ),
+  )
+  return (typed) => ids.get(singular(typed))
+}
+
 /** The id that someone means by an id or a label in either language, singular or plural. */
 export function idFor(labels: Labels, typed: string): string | undefined {
   if (Object.hasOwn(labels, typed)) return typed

@@ -72,7 +72,7 @@ export const PRODUCT_TYPES: Readonly<Record<string, Labels>> = {
   }),
   adhesive: labelled({
     tile_adhesive: ['Tile adhesive', 'ปูนกาว'],
-    glue: ['Construction glue', 'กาวตะปู'],
+    glue: ['Construction glue', 'กาวก่อสร้าง'],
     sealant: ['Sealant', 'ซิลิโคน'],
   }),
   grout: labelled({ grout: ['Grout', 'ยาแนว'], trim: ['Tile trim', 'คิ้วกระเบื้อง'] }),

@@ -21,7 +21,9 @@ const SIGNIFICANT_DIGITS = 15
 
 /** A cell that a spreadsheet would run gains an apostrophe, which `cleanCell` takes off again. */
 export function writeCsv(rows: string[][]): string {
-  const guarded = rows.map((cells) => cells.map((cell) => cell.replace(/^(?='*[=+\-@\t\r])/, "'")))
+  const guarded = rows.map((cells) =>
+    cells.map((cell) => (cell ? cell.replace(/^(?='*[=+\-@\t\r])/, "'") : null)),
+  )
   return stringify(guarded, { record_delimiter: 'windows', quoted_match: /[;\t\r\n]/ })
 }
 

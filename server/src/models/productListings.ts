@@ -130,14 +130,15 @@ export async function findCards(
 
 export function findFamily(
   db: Db,
-  { family, kind }: Product,
+  { family, kind, category }: Product,
   language: Language,
 ): Promise<Product[]> {
   return findCards(
     db,
     language,
-    'SELECT id FROM products WHERE family = $1 AND kind = $2 AND active ORDER BY position LIMIT 120',
-    [family, kind],
+    `SELECT id FROM products WHERE family = $1 AND kind = $2 AND category = $3 AND active
+     ORDER BY position LIMIT 120`,
+    [family, kind, category],
   )
 }
 

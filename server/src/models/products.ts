@@ -16,6 +16,9 @@ const VIEWS = {
   hidden: 'NOT p.active',
 }
 
+const HAS_EVERY_WORD = `lower(concat_ws(' ', p.sku, p.name_en, p.name_th, p.brand))
+  LIKE ALL (ARRAY(SELECT lower(unnest($1::text[]))))`
+
 async function select(db: Db, rest: string, values?: unknown[]): Promise<StockedProduct[]> {
   return (await db.query<StockedProduct>(`SELECT ${COLUMNS} FROM products p ${rest}`, values)).rows
 }
@@ -56,9 +59,9 @@ export function pageOfStocked(
   db: Db,
   query: Parsed<typeof listStockedProducts, 'query'>,
 ): Promise<PageOf<StockedProduct>> {
-  const where = `${VIEWS[query.view]} AND NOT EXISTS (SELECT FROM unnest($1::text[]) AS word
-    WHERE strpos(lower(concat_ws(' ', p.sku, p.name_en, p.name_th, p.brand)), lower(word)) = 0)`
-  const values = [query.q.split(/\s+/).filter(Boolean)]
+  const patterns = query.q.match(/\S+/g)?.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`)
+  const where = `${VIEWS[query.view]} AND ${patterns ? HAS_EVERY_WORD : 'true'}`
+  const values = patterns ? [patterns] : []
   return pageOf(
     db,
     {

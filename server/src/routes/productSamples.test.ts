@@ -47,6 +47,18 @@ test('95% of the labelled searches have a right product in the first three', asy
   expect(missed.length, missed.join('\n')).toBeLessThanOrEqual(LABELLED_QUERIES.length * 0.05)
 })
 
+test.each([
+  ['เหล็ก 4 หุน', /DB12/],
+  ['half inch pvc pipe', /pipe 1\/2 inch/],
+  ['600x600 tile', /60×60/],
+  ['leaking roof', /waterproofing/i],
+  ['สีกันสนิม', /Anti-rust/],
+  ['อยากได้ชักโครกราคาถูก', /toilet/],
+])('every word of "%s" is understood', async (q, name) => {
+  const { items, isPartial } = await shop.list({ q, kind: 'material' })
+  expect([items[0].name, isPartial]).toEqual([expect.stringMatching(name), undefined])
+})
+
 test('a product is found by either of its names, and by its Thai name with no spaces', async () => {
   const lost = []
   for (const { sku, name } of SAMPLE_RANGE.filter(({ sku }) => sku.endsWith('-01')))

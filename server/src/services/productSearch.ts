@@ -1,4 +1,5 @@
 import {
+  readProductCategory,
   specText,
   type Language,
   type Product,
@@ -76,7 +77,8 @@ export async function productPageJson(
 ): Promise<string> {
   const scope = [q, query.kind, query.category, query.filter, query.sort]
   const position = cursor ? readCursor(cursor, scope, Position) : undefined
-  const request = { ...query, language, after: position?.after }
+  const category = query.category && readProductCategory(query.category)
+  const request = { ...query, category, language, after: position?.after }
   const carried = position?.reading
   const { cards, end, groups, reading, ...found } =
     q && !position
@@ -93,9 +95,7 @@ export async function productPageJson(
   const rest: Omit<ProductPage, 'items'> = {
     nextCursor: end && writeCursor({ after: end, total, reading }, scope),
     total,
-    facets: query.facets
-      ? countFacets(groups ?? [], query.category, query.filter, language)
-      : undefined,
+    facets: query.facets ? countFacets(groups ?? [], category, query.filter, language) : undefined,
     searchedFor: reading?.text === q || isPartial ? undefined : reading?.text,
     isPartial: isPartial || undefined,
   }

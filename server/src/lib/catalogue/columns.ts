@@ -3,16 +3,16 @@ import { readSpecKey, type StockedProduct } from '@saoek/domain'
 /** Each field's column in a price list, then the other headings that staff give it. */
 // prettier-ignore
 const HEADINGS = {
-  sku: ['sku', 'code', 'product code', 'item code', 'รหัส', 'รหัสสินค้า'],
+  sku: ['sku', 'code', 'product code', 'item code', 'item no', 'part no', 'รหัส', 'รหัสสินค้า'],
   kind: ['kind', 'ชนิด', 'ประเภท', 'ประเภทสินค้า'],
   category: ['category', 'หมวด', 'หมวดหมู่', 'หมวดสินค้า', 'หมวดหมู่สินค้า'],
-  nameEn: ['name_en', 'name', 'english name', 'name english', 'ชื่ออังกฤษ', 'ชื่อภาษาอังกฤษ', 'ชื่อสินค้าอังกฤษ', 'ชื่อสินค้าภาษาอังกฤษ'],
-  nameTh: ['name_th', 'thai name', 'name thai', 'ชื่อ', 'ชื่อสินค้า', 'ชื่อไทย', 'ชื่อภาษาไทย', 'ชื่อสินค้าไทย', 'ชื่อสินค้าภาษาไทย'],
+  nameEn: ['name_en', 'name', 'product name', 'item name', 'english name', 'name english', 'ชื่ออังกฤษ', 'ชื่อภาษาอังกฤษ', 'ชื่อสินค้าอังกฤษ', 'ชื่อสินค้าภาษาอังกฤษ'],
+  nameTh: ['name_th', 'thai name', 'name thai', 'ชื่อ', 'ชื่อสินค้า', 'รายการ', 'รายการสินค้า', 'ชื่อไทย', 'ชื่อภาษาไทย', 'ชื่อสินค้าไทย', 'ชื่อสินค้าภาษาไทย'],
   brand: ['brand', 'ยี่ห้อ', 'แบรนด์', 'ตรา'],
   family: ['family', 'รุ่น', 'ตระกูล', 'กลุ่มสินค้า'],
-  unit: ['unit', 'หน่วย', 'หน่วยนับ', 'หน่วยขาย'],
-  priceTHB: ['price', 'price thb', 'price baht', 'unit price', 'ราคา', 'ราคาบาท', 'ราคาขาย', 'ราคาต่อหน่วย'],
-  stock: ['stock', 'on hand', 'qty', 'quantity', 'สต็อก', 'สต๊อก', 'สต็อค', 'คงเหลือ', 'จำนวน', 'จำนวนคงเหลือ', 'คงคลัง'],
+  unit: ['unit', 'uom', 'หน่วย', 'หน่วยนับ', 'หน่วยขาย'],
+  priceTHB: ['price', 'price thb', 'price baht', 'unit price', 'selling price', 'ราคา', 'ราคาบาท', 'ราคาขาย', 'ราคาขาย บาท', 'ราคาต่อหน่วย', 'ราคาต่อหน่วย บาท', 'ราคา/หน่วย', 'ราคา/หน่วย บาท'],
+  stock: ['stock', 'on hand', 'qty', 'quantity', 'สต็อก', 'สต๊อก', 'สต็อค', 'สต๊อค', 'ยอดคงเหลือ', 'คงเหลือ', 'จำนวน', 'จำนวนคงเหลือ', 'คงคลัง'],
   weightKg: ['weight_kg', 'weight', 'น้ำหนัก', 'น้ำหนัก กก'],
   active: ['active', 'เปิดขาย', 'ใช้งาน', 'เปิดใช้งาน', 'สถานะ'],
 }

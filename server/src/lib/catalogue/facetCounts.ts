@@ -20,7 +20,7 @@ export type FacetGroup = [
 const MOST_VALUES = 40
 const byFigure = new Intl.Collator('en', { numeric: true }).compare
 
-export function splitChoice(choice: string): [key: string, value: string] {
+function splitChoice(choice: string): [key: string, value: string] {
   const at = choice.indexOf(':')
   return [choice.slice(0, at), choice.slice(at + 1)]
 }

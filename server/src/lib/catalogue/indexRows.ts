@@ -13,7 +13,7 @@ import { nameOf, offered } from './productRecord'
 import { productLexicon, productVector } from './productTerms'
 
 /** Raise the number when `indexRowOf` or `requirementsOf` changes. Servers rebuild as they start. */
-export const INDEX_VERSION = sha256(JSON.stringify([3, productLexicon.words, NEEDS]))
+export const INDEX_VERSION = sha256(JSON.stringify([4, productLexicon.words, NEEDS]))
 
 /** Keeps prices by the m² apart from prices by the metre, with the unmeasured last. */
 const MEASURE_STEP = 1e13
@@ -33,10 +33,10 @@ export interface IndexRow {
   needs: { need: string; reach: string; rate_thb: string }[]
 }
 
-export function indexRowOf(record: StockedProduct, runsSeen: Set<string>): IndexRow {
-  const { id, kind, category, specs, priceTHB } = record
-  const product = { ...offered(record, 'en'), stock: 0 }
-  const { comparablePrice } = product
+export function indexRowOf(stocked: StockedProduct, runsSeen: Set<string>): IndexRow {
+  const product = { ...offered(stocked, 'en'), stock: 0 }
+  const { id, kind, category, specs, priceTHB, comparablePrice } = product
+  const record = { ...stocked, specs }
   const measure = comparablePrice ? MEASURES.indexOf(comparablePrice.per) : MEASURES.length
   const card = JSON.stringify(product).slice(0, -'0}'.length)
   const [english, thai] = [product.name, nameOf(record, 'th')].map(

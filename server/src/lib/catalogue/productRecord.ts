@@ -5,13 +5,15 @@ import {
   type Product,
   type StockedProduct,
 } from '@saoek/domain'
+import { withNamedSpecs } from './namedSpecs'
 
 export function nameOf({ nameEn, nameTh }: StockedProduct, language: Language): string {
   return inLanguage({ en: nameEn, th: nameTh }, language)
 }
 
 /** A product as buyers see it. `stock` comes last, so that a stored card can end before it. */
-export function offered(record: StockedProduct, language: Language): Product {
+export function offered(stocked: StockedProduct, language: Language): Product {
+  const record = withNamedSpecs(stocked)
   const { id, sku, kind, category, brand, family, unit, priceTHB, specs, weightKg, active } = record
   return {
     id,

@@ -27,6 +27,13 @@ const IMPLIED: Record<string, string> = {
   'type:gypsum': 'ceiling',
   'type:cementitious': 'bathroom',
   'type:metal_sheet': 'roof',
+  'type:primer': 'paint',
+  'type:enamel': 'paint',
+  'type:acrylic': 'roof leak',
+  'type:polyurethane': 'roof leak',
+  'diameter_mm:6': '2 หุน',
+  'diameter_mm:9': '3 หุน',
+  'diameter_mm:12': '4 หุน',
 }
 
 const read = remembering((text) => productLexicon.read(text))

@@ -31,7 +31,7 @@ roof, roofing, หลังคา
 metal sheet, metalsheet, metal roof sheet, metal roof, เมทัลชีท, เมทัลชีส, เมทอลชีท, หลังคาเหล็ก, สังกะสี
 corrugated, ลอนคู่
 ridge, ครอบสัน, ครอบหลังคา
-gutter, รางน้ำ, รางน้ำฝน
+gutter, guttering, รางน้ำ, รางน้ำฝน
 insulation, ฉนวน
 heat, กันร้อน, กันความร้อน, สะท้อนความร้อน
 gypsum, drywall, plasterboard, ยิปซัม, ยิปซั่ม, ยิบซั่ม, แผ่นฝ้า
@@ -66,7 +66,7 @@ sliding, บานเลื่อน
 screen, mosquito net, มุ้งลวด, มุ้ง
 bathroom, restroom, washroom, ห้องน้ำ
 kitchen, ครัว, ห้องครัว
-toilet, wc, ชักโครก, ชักโคก, โถส้วม, ส้วม, สุขภัณฑ์, โถสุขภัณฑ์
+toilet, toilet bowl, wc, ชักโครก, ชักโคก, โถส้วม, ส้วม, สุขภัณฑ์, โถสุขภัณฑ์
 basin, washbasin, อ่างล้างหน้า, อ่างล้างมือ
 sink, อ่างล้างจาน, ซิงค์, ซิงค์ล้างจาน
 bathtub, bath, tub, อ่างอาบน้ำ
@@ -75,12 +75,13 @@ shower, ฝักบัว
 bidet spray, สายฉีดชำระ, สายชำระ
 mirror, กระจกเงา
 pipe, ท่อ, ท่อน้ำ, ท่อประปา, แป๊บ
+elbow, ข้องอ
 tank, water tank, ถังเก็บน้ำ, ถังน้ำ, แท็งก์, แท็งก์น้ำ, แทงค์, แทงค์น้ำ
 septic tank, septic, ถังบำบัด, ถังแซท, บ่อเกรอะ
 pump, ปั๊ม, ปั้ม
 wire, cable, สายไฟ
 switch, สวิตช์, สวิตซ์, สวิทซ์, สวิทช์
-socket, outlet, เต้ารับ, ปลั๊ก, ปลั๊กไฟ
+socket, outlet, power point, เต้ารับ, ปลั๊ก, ปลั๊กไฟ
 downlight, ดาวน์ไลท์, ดาวไลท์
 bulb, light bulb, หลอดไฟ
 paver, paving, บล็อกปูพื้น, ตัวหนอน
@@ -95,6 +96,8 @@ installation, install, ติดตั้ง
 carport, garage, โรงรถ, โรงจอดรถ, ที่จอดรถ`
 
 const SAME_QUALITY = `
+leak, leaking, leaky, รั่ว, รั่วซึม
+anti rust, rust, กันสนิม
 marble, หินอ่อน
 terrazzo, หินขัด, เทอร์ราซโซ
 matt, matte, ผิวด้าน
@@ -106,22 +109,29 @@ exterior, outdoor, outside, ภายนอก, ทาภายนอก, นอ
 moisture resistant, moisture, ทนชื้น, กันชื้น, กันความชื้น
 anti mould, anti mold, mould, mold, กันเชื้อรา, กันรา, เชื้อรา
 litre, liter, l, ลิตร
-kg, kilo, กก, กิโล, กิโลกรัม
+kg, kilo, กก, โล, กิโล, กิโลกรัม
 mm, มม, มิล, มิลลิเมตร
 cm, ซม, เซนติเมตร
 watt, w, วัตต์
 inch, นิ้ว
-1/2 inch, 1/2 นิ้ว, 4 หุน, ครึ่งนิ้ว, สี่หุน
+1/2 inch, half inch, 1/2 นิ้ว, 4 หุน, ครึ่งนิ้ว, สี่หุน
+2 หุน, สองหุน
+3 หุน, สามหุน
 3/4 inch, 3/4 นิ้ว, 6 หุน, หกหุน
 3.785 l, 3.785 ลิตร, gallon, 1 gallon, แกลลอน, 1 แกลลอน, แกลอน
 18.925 l, 18.925 ลิตร, 5 gallon, 5 แกลลอน
-20x20, 8x8
+25x25, 1x1
+50x50, 2x2
+50x100, 100x50, 2x4, 4x2
+20x20, 8x8, 200x200
 20x30, 30x20, 8x12
-25x40, 40x25, 10x16
-30x30, 12x12
-30x60, 60x30, 12x24
-40x40, 16x16
-60x60, 24x24`
+25x40, 40x25, 10x16, 250x400
+30x30, 12x12, 300x300
+30x60, 60x30, 12x24, 300x600, 600x300
+40x40, 16x16, 400x400
+60x60, 24x24, 600x600
+60x120, 120x60, 24x48, 600x1200
+120x240, 240x120, 1.2x2.4, 1200x2400`
 
 const groupsIn = (lines: string): string[][] =>
   lines

@@ -19,7 +19,7 @@ interface Phrase {
 }
 
 // prettier-ignore
-const FILLER = new Set(['a', 'an', 'the', 'for', 'of', 'with', 'and', 'to', 'my', 'สำหรับ', 'แบบ', 'มี', 'และ', 'กับ', 'ที่', 'ใช้', 'ขนาด', 'ราคา', 'ยี่ห้อ', 'พร้อม'])
+const FILLER = new Set(['a', 'an', 'the', 'for', 'of', 'with', 'and', 'to', 'my', 'i', 'want', 'need', 'buy', 'cheap', 'best', 'good', 'price', 'อยาก', 'ได้', 'อยากได้', 'ซื้อ', 'ขาย', 'ถูก', 'สวย', 'สำหรับ', 'แบบ', 'มี', 'และ', 'กับ', 'ที่', 'ใช้', 'ขนาด', 'ราคา', 'ยี่ห้อ', 'พร้อม'])
 const MOST_CLAUSES = 16
 const PREFIX = '*'
 

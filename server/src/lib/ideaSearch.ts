@@ -1,16 +1,14 @@
 import {
   DESIGN_FEATURES,
   DESIGN_WORDS,
-  Exact,
   IDEA_STYLES,
-  readTypedNumber,
-  toBaht,
   type DesignFeature,
   type IdeaCategory,
   type IdeaFilters,
   type IdeaStyle,
 } from '@saoek/domain'
-import { foldText, Lexicon } from './search'
+import { takeFigures, type IdeaFigures } from './ideaFigures'
+import { foldText, Lexicon, respell } from './search'
 
 export const IDEA_LEXICON = new Lexicon([
   ['pool', 'swimming pool', 'สระว่ายน้ำ', 'สระน้ำ'],
@@ -23,77 +21,60 @@ export const IDEA_LEXICON = new Lexicon([
   ['flat roof', 'หลังคาแบน', 'ทรงกล่อง'],
 ])
 
-/** What a typed search asks for. Unlike the filters, it means its room counts exactly. */
-export interface IdeaWish extends Pick<
-  IdeaFilters,
-  'category' | 'style' | 'storeys' | 'parking' | 'features' | 'maxCostTHB'
-> {
-  exactBedrooms?: number
-  exactBathrooms?: number
+/** What a typed search asks for. */
+export interface IdeaWish
+  extends IdeaFigures, Pick<IdeaFilters, 'category' | 'style' | 'features'> {
   /** The words that named none of these. */
   rest: string
 }
 
-const COUNT_WORDS = [
-  'one|single|หนึ่ง',
-  'two|double|สอง',
-  'three|สาม',
-  'four|สี่',
-  'five|ห้า',
-  'six|หก',
-  'seven|เจ็ด',
-  'eight|แปด',
-  'nine|เก้า',
-]
-const COUNT = `(\\d{1,2}|${COUNT_WORDS.join('|')})`
-const UNITS: Record<string, number> = { ล้าน: 1e6, million: 1e6, แสน: 1e5, m: 1e6, k: 1e3 }
-
-const COUNTED = {
-  exactBedrooms: `${COUNT}[ -]?(?:bed(?:room)?s?\\b|br\\b|(?:ห้อง)?นอน)|ห้องนอน ?${COUNT} ?ห้อง(?!น)`,
-  exactBathrooms: `${COUNT}[ -]?(?:bath(?:room)?s?\\b|(?:ห้อง)?น้ำ)|ห้องน้ำ ?${COUNT} ?ห้อง`,
-  storeys: `(?:ชั้นเดียว)|${COUNT}[ -]?(?:stor(?:eys?|y|ies)|floors?|levels?|ชั้น)`,
-  parking: `${COUNT}[ -]?cars?\\b|(?:(?:ที่)?จอดรถ(?:ได้)? ?)?${COUNT} ?คัน`,
-}
-
-const LIMIT = '(?:under|below|budget|up to|งบ(?:ประมาณ)?(?:ไม่เกิน)?|ราคา(?:ไม่เกิน)?|ไม่เกิน|ต่ำกว่า) ?฿?'
-const FIGURE = `(\\d[\\d,.]{0,11}|${COUNT_WORDS.join('|')})`
-const BUDGETS = [
-  // "ล้านห้า" is a million and five tenths.
-  `(?:${LIMIT})?${FIGURE}? ?(ล้าน(?!นา)|million)${COUNT}?`,
-  `(?:${LIMIT})?${FIGURE} ?(แสน)${COUNT}?`,
-  `${LIMIT}${FIGURE} ?([mk])(?![a-z2²])`,
-  `${LIMIT}(\\d[\\d,]{4,11})`,
-]
+const SMALL_HOUSE_M2 = 100
+const LARGE_HOUSE_M2 = 200
 
 const OTHER_NAMES: Partial<Record<DesignFeature | IdeaStyle, string>> = {
-  ground_floor_bedroom: 'ground floor bedroom|elder(?:s|ly)?|ผู้สูงอายุ',
+  ground_floor_bedroom: 'ground floor bedroom|elder(?:s|ly)?|ผู้สูงอายุ|ผู้สูงวัย|คนแก่',
   home_office: 'office|โฮมออฟฟิศ',
-  raised_floor: 'raised|stilts?|ใต้ถุน(?:สูง)?|ยกพื้นสูง',
+  raised_floor: 'raised|stilts?|ใต้ถุน(?:สูง)?|ยกพื้น(?:สูง)?',
   narrow_plot: 'narrow(?: plot)?',
   thai_contemporary: 'thai(?: contemporary)?|ทรงไทย|ไทยร่วมสมัย',
   modern: 'โมเดิล|โมเดิน',
   minimal: 'minimalist',
   tropical: 'ทรอปิคัล|ทรอปิคอ',
-  nordic: 'scandinavian|นอร์ดิค',
+  nordic: 'scandi(?:navian)?|สแกนดิเนเวียน?|นอร์ดิค',
   japanese: 'muji|มูจิ',
   loft: 'industrial|ลอฟต์',
 }
 
+// One slip turns a short name into another word: a lift is no loft.
+const LONG_STYLE_NAMES = new Map(
+  Object.values(DESIGN_WORDS)
+    .flatMap(({ styles }) => IDEA_STYLES.map((style) => [foldText(styles[style]), style] as const))
+    .filter(([name]) => name.length > 5),
+)
+
+const GARAGE = 'garages?|carports?|โรง(?:จอด)?รถ|ที่จอดรถ'
 const CATEGORIES: [IdeaCategory, string][] = [
   ['garden', 'gardens?(?! (?:house|home))|(?<!บ้าน)(?:จัด)?สวน(?:(?:หน้า|หลัง|ข้าง)บ้าน)?'],
   ['bathroom', 'bathrooms?|ห้องน้ำ'],
-  ['garage', 'garages?|carports?|โรง(?:จอด)?รถ|ที่จอดรถ'],
+  ['garage', GARAGE],
 ]
-const HOUSE = '\\b(?:houses?|homes?)\\b|(?<!หน้า|หลัง|ข้าง)บ้าน'
+const HOUSE = '\\b(?:houses?|homes?|villas?|cottages?)\\b|(?<!หน้า|หลัง|ข้าง)บ้าน'
+const OTHER_ROOM = /kitchen|living|ครัว|ห้องนั่งเล่น|ห้องรับแขก/
 const FILLER =
-  /\b(?:a|an|the|with|and|for|on|in|of|style|ideas?|designs?|plans?|baht)\b|แบบ|สไตล์|ไอเดีย|พร้อม|สำหรับ|และ|บาท|(?<![ก-๙])มี(?![ก-๙])/g
+  /\b(?:a|an|the|with|and|for|on|in|of|style|ideas?|designs?|plans?|baht|i|want|beautiful|nice|decor)\b|อยาก(?:ได้)?|สร้าง|(?:ตก)?แต่ง|สวย|ๆ|ขนาด|แบบ|สไตล์|ไอเดีย|พร้อม|สำหรับ|และ|บาท|(?<![ก-๙])มี(?![ก-๙])/g
 
-function numberIn(typed: string | undefined): Exact {
-  if (!typed) return new Exact(1)
-  return new Exact(
-    readTypedNumber(typed) ??
-      COUNT_WORDS.findIndex((words) => words.split('|').includes(typed)) + 1,
-  )
+function withMisspeltStyle(wish: IdeaWish): IdeaWish {
+  const names = new Set(LONG_STYLE_NAMES.keys())
+  for (const word of wish.style ? [] : wish.rest.split(' ')) {
+    const style = LONG_STYLE_NAMES.get(respell(word, names))
+    if (style) return { ...wish, style, rest: wish.rest.replace(word, '').trim() }
+  }
+  return wish
+}
+
+/** Whether a search asks for more than any house, its other words aside. */
+export function namesFacts({ rest, category, features = [], ...others }: IdeaWish): boolean {
+  return (category ?? 'house') !== 'house' || [...features, ...Object.values(others)].some(Boolean)
 }
 
 /** Reads "บ้านชั้นเดียว 3 ห้องนอน" or "modern house under 2.5 million". */
@@ -112,26 +93,12 @@ export function readIdeaWish(typed: string): IdeaWish {
     )
     const found = [OTHER_NAMES[name] ?? [], labels]
       .flat()
-      .flatMap((pattern) => wish.rest.match(pattern) ?? [])
-    return found.length > 0 && !!take(found.sort((a, b) => b.length - a.length)[0])
+      .flatMap((pattern) => wish.rest.match(new RegExp(pattern, 'g')) ?? [])
+    for (const words of found.sort((a, b) => b.length - a.length)) take(words)
+    return found.length > 0
   }
 
-  for (const [field, pattern] of Object.entries(COUNTED)) {
-    const found = take(pattern)
-    if (found) wish[field as keyof typeof COUNTED] = numberIn(found[1] ?? found[2]).toNumber()
-  }
-  const budget = BUDGETS.reduce<RegExpMatchArray | null>(
-    (found, pattern) => found ?? take(pattern),
-    null,
-  )
-  if (budget) {
-    const [, figure, unit, tenths] = budget
-    wish.maxCostTHB = toBaht(
-      numberIn(figure)
-        .plus(tenths ? numberIn(tenths).dividedBy(10) : 0)
-        .times(UNITS[unit] ?? 1),
-    )
-  }
+  Object.assign(wish, takeFigures(take))
   wish.features = DESIGN_FEATURES.filter(takeNamed)
   // Backwards, so that "Thai contemporary" is tried before "contemporary".
   wish.style = IDEA_STYLES.findLast(takeNamed)
@@ -139,5 +106,11 @@ export function readIdeaWish(typed: string): IdeaWish {
     take(HOUSE) || wish.storeys || wish.exactBedrooms
       ? 'house'
       : CATEGORIES.find(([, pattern]) => take(pattern))?.[0]
-  return { ...wish, rest: wish.rest.replace(FILLER, ' ').trim() }
+  if (OTHER_ROOM.test(wish.rest)) wish.category ??= 'other'
+  if (wish.category === 'house') {
+    if (take(GARAGE)) wish.parking ??= 1
+    if (take('\\b(?:small|tiny|compact)\\b|(?:หลัง)?เล็ก')) wish.maxAreaM2 ??= SMALL_HOUSE_M2
+    if (take('\\b(?:large|big)\\b|(?:หลัง|ขนาด)ใหญ่')) wish.minAreaM2 ??= LARGE_HOUSE_M2
+  }
+  return withMisspeltStyle({ ...wish, rest: wish.rest.replace(FILLER, ' ').trim() })
 }

@@ -1,5 +1,5 @@
 import { landAreaM2, type IdeaFilters } from '@saoek/domain'
-import { IDEA_LEXICON, readIdeaWish, type IdeaWish } from '../lib/ideaSearch'
+import { IDEA_LEXICON, namesFacts, readIdeaWish, type IdeaWish } from '../lib/ideaSearch'
 import { foldText, tsqueryOf } from '../lib/search'
 
 export interface IdeaConditions {
@@ -48,11 +48,19 @@ export function ideaConditions(filters: IdeaFilters): IdeaConditions {
   if (q) {
     const wish = readIdeaWish(q)
     const words = tsqueryOf(IDEA_LEXICON.clausesOf(wish.rest, true))
-    const wished = testsFor(wish).map(([, test]) => test)
-    if (words)
-      wished.push(`id IN (SELECT id FROM idea_contents WHERE terms @@ ${bind(words)}::tsquery)`)
+    const facts = testsFor(wish)
+      .map(([, test]) => test)
+      .join(' AND ')
+    const worded = words
+      ? `id IN (SELECT id FROM idea_contents WHERE terms @@ ${bind(words)}::tsquery)`
+      : 'true'
     // A name may hold a word that would otherwise be read as a filter.
-    byFilter.q = `(${wished.join(' AND ')} OR strpos(titles, ${bind(foldText(q))}) > 0)`
+    const whole = `${facts} AND ${worded} OR strpos(titles, ${bind(foldText(q))}) > 0`
+    // "Cute two-bedroom house" still asks for two bedrooms when no idea is called cute.
+    byFilter.q =
+      words && namesFacts(wish)
+        ? `(${whole} OR ${facts} AND NOT EXISTS (SELECT FROM ideas WHERE ${whole}))`
+        : `(${whole})`
   }
   return { byFilter, values }
 }

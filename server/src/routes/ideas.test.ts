@@ -55,6 +55,16 @@ describe('finding ideas', () => {
     expect(keys).toEqual(keys.toSorted((a, b) => a - b))
   })
 
+  it('keeps the facts of a search whose other words no idea has, if it names any', async () => {
+    const wanted = idsOf(houses.filter(({ bedrooms }) => bedrooms === 2))
+    for (const q of ['บ้านน่ารักๆ 2 ห้องนอน', 'cute 2 bedroom house']) {
+      expect(idsOf(await everyIdea({ q }))).toEqual(wanted)
+      expect((await owner.call(countIdeaFacets, { query: { q } })).total).toBe(wanted.length)
+    }
+    expect((await everyIdea({ q: '2 bedroom gable roof' })).length).toBeLessThan(wanted.length)
+    expect(await everyIdea({ q: 'house with helipad' })).toEqual([])
+  })
+
   it.each(['บ้านชั้นเดียว 3 ห้องนอน', '3 bedroom single storey'])(
     'finds just those for %s',
     async (q) => {

@@ -1,6 +1,6 @@
 import sharp from 'sharp'
 
-export function drawPhoto(): Promise<Buffer> {
+function drawPhoto(): Promise<Buffer> {
   return sharp({ create: { width: 80, height: 60, channels: 3, background: 'teal' } })
     .jpeg()
     .toBuffer()

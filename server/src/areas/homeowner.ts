@@ -1,5 +1,6 @@
 import type { Area } from '../lib/backend'
 import { IDEA_PICTURES } from '../lib/ideaPdf'
+import { disownAbandonedUploads } from '../models/attachments'
 import { budgetRoutes } from '../routes/budget'
 import { chatRoutes } from '../routes/chat'
 import { chatEvents } from '../routes/chatSocket'
@@ -35,6 +36,11 @@ export const homeownerArea: Area = {
       name: 'requeueing work',
       everySeconds: 60,
       run: ({ db }) => db.transaction(requeueAbandonedWork),
+    },
+    {
+      name: 'giving up abandoned uploads',
+      everySeconds: 3600,
+      run: ({ db }) => disownAbandonedUploads(db),
     },
   ],
 }

@@ -38,16 +38,11 @@ export async function findPrivateFileIds(db: Db, ownerId: string): Promise<strin
   return rows.map(({ id }) => id)
 }
 
-export async function handOverFiles(db: Db, ids: string[], ownerId: string): Promise<void> {
-  await db.query('UPDATE files SET owner_id = $2 WHERE id = ANY($1)', [ids, ownerId])
-}
-
 export async function deleteAccountRow(db: Db, userId: string): Promise<void> {
-  // An advisor's inbox quotes what this person wrote.
+  // The inbox of each advisor who ever held a thread quotes what this person wrote.
   await db.query(
     `DELETE FROM notifications USING threads
-     WHERE threads.user_id = $1 AND notifications.user_id = threads.advisor_id
-       AND target_id = threads.id::text`,
+     WHERE threads.user_id = $1 AND target_id = threads.id::text`,
     [userId],
   )
   await db.query('DELETE FROM accounts WHERE id = $1', [userId])

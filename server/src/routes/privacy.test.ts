@@ -3,6 +3,9 @@ import { buyGoods, SAMPLE_ADDRESS } from '@saoek/dev/shopping'
 import { beforeAll, expect, it } from 'vitest'
 import { loanApplication, uploadPhoto } from '../../test/planning'
 import { serverForTests } from '../../test/server'
+import { disownAbandonedUploads } from '../models/attachments'
+import { removeOwnerlessFiles } from '../services/files'
+import { requeueAbandonedWork } from '../services/threads'
 
 const server = serverForTests()
 const MARK = 'Only-this-person'
@@ -29,6 +32,8 @@ beforeAll(async () => {
   await advisor.put('/advisor/availability', { available: true })
   const { body: thread } = await owner.post('/threads', { topic: 'general' })
   await owner.post(`/threads/${thread.id}/messages`, { clientId: '1', text: `${MARK} wrote this` })
+  await server.db.query(`UPDATE accounts SET role = 'homeowner' WHERE id = $1`, [advisor.id])
+  await server.db.transaction(requeueAbandonedWork)
   const { body: loan } = await owner.post('/loans', await loanApplication(owner))
   const { body: job } = await owner.post('/jobs', { type: 'repair', address: MARK })
   const sitePhoto = await uploadPhoto(leaver)
@@ -51,6 +56,16 @@ beforeAll(async () => {
     stock: 9,
   })
   order = await buyGoods(owner, { [product.id]: 1 })
+})
+
+it('removes an upload that joined no record in 90 days, and no other', async () => {
+  const [abandoned, drafted] = [await uploadPhoto(owner), await uploadPhoto(ops)]
+  const age = `UPDATE files SET created_at = now() - interval '1 day' * CASE id WHEN $1 THEN 89 ELSE 91 END`
+  await server.db.query(age, [drafted])
+  await disownAbandonedUploads(server.db)
+  await removeOwnerlessFiles(server.backend)
+  const isGone = (id) => !existsSync(server.backend.files.pathOf(id, false))
+  expect([...fileIds, abandoned, drafted].filter(isGone)).toEqual([abandoned])
 })
 
 it('exports every record, with working links to the files, and no credential', async () => {

@@ -17,8 +17,8 @@ import {
   updateDesignRequest,
   type DesignRequestRow,
 } from '../models/designRequests'
-import { urlsOf } from './attachments'
-import { linkFiles, requireOwnFiles, type FileAccess } from './files'
+import { attachFiles, urlsOf } from './attachments'
+import { linkFiles, type FileAccess } from './files'
 import { notifyMany } from './notify'
 
 function isInQueueOf({ designerId, status }: DesignRequestRow, { id, role }: Account): boolean {
@@ -91,7 +91,11 @@ export async function openDesignRequest(
   acting: Acting,
   form: DesignRequestForm,
 ): Promise<DesignRequest> {
-  await requireOwnFiles(acting, acting.account.id, form.photoIds, 'photoIds')
+  await attachFiles(acting, {
+    ids: form.photoIds,
+    field: 'photoIds',
+    uploaderId: acting.account.id,
+  })
   const row = await insertDesignRequest(acting.db, acting.account.id, form)
   if (!row) throw refuseIdea(422, 'idea_not_found').at('ideaId')
   return withDesignFiles(acting, row)

@@ -10,8 +10,8 @@ import { PLANNING_WORDS, refusePlanning } from '../i18n/planning'
 import type { Acting } from '../lib/acting'
 import type { Account } from '../lib/serve'
 import { findLoan, insertLoan, updateLoan, type LoanRow } from '../models/loans'
-import { urlsOf } from './attachments'
-import { linkFiles, requireOwnFiles, type FileAccess } from './files'
+import { attachFiles, urlsOf } from './attachments'
+import { linkFiles, type FileAccess } from './files'
 import { notify } from './notify'
 
 export function requireVisibleLoan(row: LoanRow | undefined, { id, role }: Account): LoanRow {
@@ -56,7 +56,7 @@ async function recordStatus(
 }
 
 export async function submitLoan(acting: Acting, form: LoanForm): Promise<Loan> {
-  await requireOwnFiles(acting, acting.account.id, form.docIds, 'docIds')
+  await attachFiles(acting, { ids: form.docIds, field: 'docIds', uploaderId: acting.account.id })
   const row = await insertLoan(acting.db, acting.account.id, form)
   if (!row) throw refusePlanning(422, 'loan_already_open')
   return recordStatus(acting, row, 'submitted')
@@ -66,7 +66,7 @@ export async function supplyDocuments(acting: Acting, id: string, docIds: string
   const row = await findLoan(acting.db, id, true)
   if (row?.userId !== acting.account.id) throw refusePlanning(404, 'loan_not_found')
   if (row.status !== 'more_info_needed') throw refusePlanning(422, 'loan_needs_nothing')
-  await requireOwnFiles(acting, row.userId, docIds, 'docIds')
+  await attachFiles(acting, { ids: docIds, field: 'docIds', uploaderId: row.userId })
   return recordStatus(
     acting,
     { ...row, docIds: [...new Set([...row.docIds, ...docIds])] },

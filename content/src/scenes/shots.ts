@@ -9,7 +9,7 @@ import { buildingScene, gardenScene } from './views/outside'
 const EFFORT: Record<PictureView, Pick<SceneData, 'width' | 'samples' | 'bounces'>> = {
   street: { width: 1200, samples: 6, bounces: 3 },
   eye_level: { width: 1200, samples: 6, bounces: 5 },
-  dusk: { width: 1000, samples: 4, bounces: 2 },
+  dusk: { width: 1200, samples: 4, bounces: 2 },
   cutaway: { width: 1080, samples: 5, bounces: 3 },
 }
 
@@ -21,6 +21,8 @@ function sceneFor(idea: LibraryIdea, view: PictureView): Scene {
 
 /** One picture of an idea, ready for the tracer. A `scale` below 1 gives a draft. */
 export function describeShot(idea: LibraryIdea, view: PictureView, scale = 1): SceneData {
-  const width = 4 * Math.round((EFFORT[view].width * scale) / 4)
+  // Storeys side by side need more pixels, and their empty backdrop is cheap.
+  const widening = view === 'cutaway' && idea.model.storeys.length > 1 ? 4 / 3 : 1
+  const width = 4 * Math.round((EFFORT[view].width * widening * scale) / 4)
   return { ...sceneFor(idea, view).describe(), ...EFFORT[view], width, height: (width * 3) / 4 }
 }

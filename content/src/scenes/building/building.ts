@@ -19,6 +19,9 @@ import { finishesOf, SKIN_M, type Site } from './site'
 import { drawStair } from './stairs'
 import { drawWall } from './walls'
 
+/** In a cut-away an upper storey rests on a low block, so its stair is flattened to fit. */
+const STAIRWELL_M = 0.8
+
 function drawFoundation({ scene, model, look }: Site, rooms: DesignRoom[]): void {
   const { floorHeight } = model
   const onPosts =
@@ -57,8 +60,9 @@ function drawIndoorRoom(site: Site, room: DesignRoom, level: number): void {
   const { scene, model, seenFrom } = site
   const walls = roomWalls(room, model.storeys[level])
   for (const wall of walls) drawWall(site, wall, level)
-  if (room.kind === 'stair' && (level === 0 || seenFrom === 'above')) {
-    scene.within([0, level === 0 ? 0 : -model.storeyHeight, 0], 0, () => drawStair(site, room))
+  if (room.kind === 'stair' && level === 0) drawStair(site, room, model.storeyHeight)
+  else if (room.kind === 'stair' && seenFrom === 'above') {
+    scene.within([0, -STAIRWELL_M, 0], 0, () => drawStair(site, room, STAIRWELL_M))
   }
   if (seenFrom === 'above') return drawFurniture(site, room, level)
   slab(scene, STOCK.inside, room, model.ceilingHeight, 0.03)

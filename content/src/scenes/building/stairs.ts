@@ -40,12 +40,12 @@ export function drawSteps({ scene, model, look }: Site, left: number, width: num
 }
 
 /** The two flights that climb from this storey's floor to the next. */
-export function drawStair({ scene, model, look }: Site, stair: DesignRoom): void {
+export function drawStair({ scene, look }: Site, stair: DesignRoom, height: number): void {
   const side = OPPOSITE_SIDE[stair.climbs ?? 'back']
   const foot = sideOfRect(stair, side)
   const half = foot.length / 2
   const depth = (stair.width * stair.depth) / foot.length
-  const rise = model.storeyHeight / (2 * TREADS_PER_FLIGHT + 2)
+  const rise = height / (2 * TREADS_PER_FLIGHT + 2)
   const flight = TREADS_PER_FLIGHT * TREAD_DEPTH_M
   const tread = (x: number, width: number, step: number, z: number, going: number): void => {
     scene.box(look.decor.timber, [x, step * rise - 0.04, z - 0.01], [width, 0.04, going + 0.02])

@@ -103,7 +103,7 @@ test('a family goes from Home to a shortlist that fits its needs, budget and lan
   for (const { title } of items) await choose(page, 'checkbox', `Compare ${title}`)
   await button(page, 'Compare 2 houses').click()
   await expect(heading(page, 'Side by side')).toBeVisible()
-  await choose(page, 'link', items[0].title)
+  await choose(page, 'button', items[0].title)
   await expect(shown(page, 'Fits your land')).toBeVisible()
   await button(page, /^Estimate this/).click()
   const { cost } = (await owner.get(`/ideas/${items[0].id}`)).body
@@ -131,7 +131,7 @@ test('recycled cards keep their own heart and picture, and the list keeps its pl
         .map((card) => card.innerText),
     )
   const before = await inView()
-  await choose(page, 'link', before[0].match(/\w.*/)[0])
+  await choose(page, 'button', before[0].match(/\w.*/)[0])
   await button(page, 'Back').click()
   await expect.poll(inView).toEqual(before)
 
@@ -144,4 +144,19 @@ test('recycled cards keep their own heart and picture, and the list keeps its pl
   await scrollBy(page, 2000, 3)
   await choose(page, 'radio', 'Bathroom')
   await expect(cardOf(bathroom)).toBeInViewport()
+})
+
+test('the keyboard alone saves an idea, opens it and closes its viewer', async ({
+  signIn,
+  openAs,
+}) => {
+  const page = await openAs(await signIn(), '/ideas')
+  await cards(page).getByRole('button').first().focus()
+  for (const key of ['Tab', 'Space']) await page.keyboard.press(key)
+  await expect(cards(page).first().getByRole('checkbox')).toBeChecked()
+  for (const key of ['Shift+Tab', 'Enter']) await page.keyboard.press(key)
+  await button(page, /^Picture 1 of/).press('Enter')
+  await expect(page.getByRole('dialog')).toBeVisible()
+  await page.keyboard.press('Escape')
+  await expect(button(page, 'Zoom')).toBeHidden()
 })

@@ -126,3 +126,22 @@ test('a reward is redeemed once, after a confirmation', async ({ signIn, openAs 
   await expect(page.getByTestId('balance')).toHaveText('180')
   expect((await owner.get('/redemptions')).body.total).toBe(1)
 })
+
+test('milestone photos already seen still show offline, with their links dead', async ({
+  signIn,
+  openAs,
+}) => {
+  const [owner, ops] = [await signIn(), await signIn('ops')]
+  const { id } = (await owner.post('/jobs', { type: 'repair', address: 'Lat Phrao' })).body
+  const { body: file } = await ops.upload('/uploads', (await photo('roof.jpg')).buffer, 'roof.jpg')
+  await ops.post(`/ops/jobs/${id}/milestones`, { title: 'Roof', weight: 1, photoIds: [file.id] })
+  const page = await openAs(owner, `/projects/${id}`)
+  const picture = button(page, 'Picture 1 of 1').locator('img').last()
+  await expect(picture).toHaveJSProperty('naturalWidth', 160)
+  await expect.poll(() => page.evaluate(() => localStorage['saoek.cache'] ?? '')).toContain(file.id)
+
+  await page.route(/\/(api|files)\//, (route) => route.abort())
+  await page.reload()
+  await expect(shown(page, 'Offline')).toBeVisible()
+  await expect(picture).toHaveJSProperty('naturalWidth', 160)
+})

@@ -28,7 +28,8 @@ const FAILED_ON_PURPOSE = /Failed to load resource|WebSocket/
 let records: Promise<Records> | undefined
 
 export async function settle(page: Page) {
-  await page.waitForTimeout(250)
+  await page.waitForTimeout(100)
+  await page.evaluate(() => new Promise((idle) => requestIdleCallback(idle, { timeout: 2000 })))
   await page.waitForFunction(() =>
     [...document.images].every((image) => image.complete || image.loading === 'lazy'),
   )
@@ -36,11 +37,12 @@ export async function settle(page: Page) {
 
 async function arrive(page: Page, stop: Stop, state: State) {
   await page.getByRole('button').first().waitFor()
+  await settle(page)
   if (state !== 'loading')
     await expect(page.getByRole('progressbar', { name: /^(Loading|กำลังโหลด)$/ })).toHaveCount(0)
   if (stop.opens) {
     await page.getByRole('button', { name: stop.opens }).first().click()
-    await page.getByRole('dialog').waitFor()
+    await page.getByRole('dialog').getByRole('heading').first().waitFor()
   }
   await settle(page)
   if (state !== 'offline') return

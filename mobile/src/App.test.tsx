@@ -26,7 +26,7 @@ test('the main job: sign in, save an idea, compare two materials and buy one', a
   const products = (await asOwner('get', '/products?kind=material&limit=2')).items
 
   await press('Ideas', 'tab')
-  await press(new RegExp(idea.title), 'link')
+  await press(new RegExp(idea.title))
   await see('Floor plan')
   await press(`Save ${idea.title}`, 'checkbox')
   await press('Back')

@@ -1,6 +1,6 @@
 import { useDeferredValue, type ReactNode } from 'react'
 
-/** Holds back what is below the fold, so that a screen opens at once. */
+/** Draws its children in the background after the frame around them, so that a tap shows at once. */
 export function AfterFirstPaint({ children }: { children: ReactNode }): ReactNode {
   return useDeferredValue(true, false) && children
 }

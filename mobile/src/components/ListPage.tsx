@@ -43,7 +43,10 @@ interface ListPageProps<T> extends FrameProps {
 const List = AnimatedFlashList as unknown as typeof FlashList
 
 const HALF_GAP = space.md / 2
-const KEEP_OFFSET = { disabled: true }
+
+/** For every long list. Rows are drawn a third of a screen ahead, and never pinned in place. */
+export const LIST_TUNING = { drawDistance: 250, maintainVisibleContentPosition: { disabled: true } }
+
 const keyOf = (item: { id: string }): string => item.id
 
 /** A screen that is one endless list or grid, with all of its states. */
@@ -114,7 +117,7 @@ export function ListPage<T extends { id: string }>(props: ListPageProps<T>): Rea
           numColumns={columns}
           keyExtractor={keyOf}
           renderItem={drawCell}
-          maintainVisibleContentPosition={KEEP_OFFSET}
+          {...LIST_TUNING}
           onEndReachedThreshold={1.5}
           onEndReached={() =>
             query.hasNextPage && !query.isFetchingNextPage && void query.fetchNextPage()

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useWords } from '../i18n'
 import { useStack } from '../navigation/hooks'
 import { makeStyles, space, TAB_BAR_ROOM, useContentBox } from '../theme'
+import { AfterFirstPaint } from './AfterFirstPaint'
 import { FieldChain } from './FieldChain'
 import { Icon, type IconName } from './Icon'
 import { Column, Row } from './Layout'
@@ -38,6 +39,12 @@ export function useEndRoom(hasFooter: boolean): number {
   return space.xl + (hasFooter ? 0 : bottom)
 }
 
+function WindowTitle({ title }: { title: string }): null {
+  const stack = useStack()
+  useEffect(() => stack.setOptions({ title }), [stack, title])
+  return null
+}
+
 /** What stays still while a page scrolls. `Page` and `ListPage` stand in it. */
 export function PageFrame(
   props: FrameProps & { scrolled?: Animated.Value; children: ReactNode },
@@ -50,7 +57,6 @@ export function PageFrame(
   const tabBarHeight = useTabBarHeight()
   const stack = useStack()
   const echo = scrolled && !compact
-  useEffect(() => stack.setOptions({ title }), [stack, title])
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top }]}>
       <OfflineBanner />
@@ -68,22 +74,25 @@ export function PageFrame(
           {actions}
         </Row>
       )}
-      <FieldChain>
-        <View style={styles.body}>{children}</View>
-        {!!footer && (
-          <Column
-            gap="sm"
-            style={[
-              sides,
-              tabBarHeight === undefined
-                ? [styles.footer, { paddingBottom: space.md + insets.bottom }]
-                : [styles.floating, { bottom: tabBarHeight + space.sm }],
-            ]}
-          >
-            {footer}
-          </Column>
-        )}
-      </FieldChain>
+      <AfterFirstPaint>
+        <WindowTitle title={title} />
+        <FieldChain>
+          <View style={styles.body}>{children}</View>
+          {!!footer && (
+            <Column
+              gap="sm"
+              style={[
+                sides,
+                tabBarHeight === undefined
+                  ? [styles.footer, { paddingBottom: space.md + insets.bottom }]
+                  : [styles.floating, { bottom: tabBarHeight + space.sm }],
+              ]}
+            >
+              {footer}
+            </Column>
+          )}
+        </FieldChain>
+      </AfterFirstPaint>
     </KeyboardAvoidingView>
   )
 }

@@ -3,6 +3,7 @@ import { Image, type ImageStyle } from 'expo-image'
 import { memo, type ReactNode } from 'react'
 import { PixelRatio, View, type StyleProp } from 'react-native'
 import { ORIGIN } from '../lib/origin'
+import { usePhotoSource } from '../lib/photoCache'
 import { makeStyles } from '../theme'
 import { Icon } from './Icon'
 
@@ -30,22 +31,26 @@ export const Photo = memo(function Photo({
   style,
 }: PhotoProps): ReactNode {
   const styles = useStyles()
+  const pixels = width * Math.min(PixelRatio.get(), MOST_DENSITY)
+  const { url = '', id } = picture ?? {}
+  const isPrivate = id && url.startsWith('/files/')
+  const source = usePhotoSource(
+    ORIGIN + pictureAt(url, pixels),
+    isPrivate ? pictureAt(id, pixels) : undefined,
+  )
   if (!picture)
     return (
       <View style={[styles.ground, styles.missing, style]}>
         <Icon name="image-outline" size={Math.min(32, width / 2)} color="faint" />
       </View>
     )
-  const pixels = width * Math.min(PixelRatio.get(), MOST_DENSITY)
-  // An upload's link changes as it expires, so the phone keeps it under its id.
-  const cacheKey = picture.id && pictureAt(picture.id, pixels)
   return (
     <Image
-      source={{ uri: ORIGIN + pictureAt(picture.url, pixels), cacheKey }}
+      source={source}
       placeholder={picture.thumbhash ? { thumbhash: picture.thumbhash } : undefined}
       placeholderContentFit={fit}
       contentFit={fit}
-      recyclingKey={picture.id ?? picture.url}
+      recyclingKey={id ?? url}
       cachePolicy="memory-disk"
       accessibilityLabel={label}
       style={[fit === 'cover' && styles.ground, style]}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { confirmDiscard } from '../hooks/forms'
 import { useWords } from '../i18n'
 import { makeStyles, motion, radius, space } from '../theme'
+import { AfterFirstPaint } from './AfterFirstPaint'
 import { DialogHost } from './DialogHost'
 import { FieldChain } from './FieldChain'
 import { Column, Row } from './Layout'
@@ -25,8 +26,7 @@ interface SheetProps {
 
 const RISE = 48
 
-/** A bottom sheet, open for as long as it is mounted. */
-export function Sheet({ title, onClose, children, footer, unsaved }: SheetProps): ReactNode {
+function Panel({ title, onClose, children, footer }: SheetProps): ReactNode {
   const styles = useStyles()
   const words = useWords('common')
   const insets = useSafeAreaInsets()
@@ -40,36 +40,46 @@ export function Sheet({ title, onClose, children, footer, unsaved }: SheetProps)
       useNativeDriver: Platform.OS !== 'web',
     }).start()
   }, [translateY])
+  return (
+    <Animated.View
+      style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}
+    >
+      <View style={styles.grip} />
+      <Row style={styles.head}>
+        <Text variant="subtitle" role="heading" maxFontSizeMultiplier={1.5} grow>
+          {title}
+        </Text>
+        <RoundButton icon="close" label={words.close} onPress={onClose} />
+      </Row>
+      <FieldChain>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {!!footer && (
+          <Column gap="sm" style={styles.footer}>
+            {footer}
+          </Column>
+        )}
+      </FieldChain>
+    </Animated.View>
+  )
+}
+
+/** A bottom sheet, open for as long as it is mounted. */
+export function Sheet(props: SheetProps): ReactNode {
+  const styles = useStyles()
 
   async function dismiss(): Promise<void> {
-    if (!unsaved || (await confirmDiscard())) onClose()
+    if (!props.unsaved || (await confirmDiscard())) props.onClose()
   }
 
   return (
-    <Overlay label={title} onDismiss={dismiss} style={styles.bottom}>
-      <Animated.View
-        style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}
-      >
-        <View style={styles.grip} />
-        <Row style={styles.head}>
-          <Text variant="subtitle" role="heading" maxFontSizeMultiplier={1.5} grow>
-            {title}
-          </Text>
-          <RoundButton icon="close" label={words.close} onPress={dismiss} />
-        </Row>
-        <FieldChain>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-          {!!footer && (
-            <Column gap="sm" style={styles.footer}>
-              {footer}
-            </Column>
-          )}
-        </FieldChain>
-      </Animated.View>
-      <DialogHost />
-      <ToastHost />
+    <Overlay label={props.title} onDismiss={dismiss} style={styles.bottom}>
+      <AfterFirstPaint>
+        <Panel {...props} onClose={dismiss} />
+        <DialogHost />
+        <ToastHost />
+      </AfterFirstPaint>
     </Overlay>
   )
 }

@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native'
+import { spaceKeyProps } from '../lib/browserAccess'
 import { TARGET } from '../theme'
 
 export interface TapProps extends Omit<PressableProps, 'style' | 'children'> {
@@ -23,6 +24,7 @@ export function Tap({ label, style, disabled, ...rest }: TapProps): ReactNode {
       aria-label={label}
       disabled={disabled}
       {...rest}
+      {...(!disabled && spaceKeyProps(rest))}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -33,6 +33,10 @@ export function useSavedIds(): string[] {
   return useQuery(savedIds).data ?? NONE
 }
 
+export function useIsSaved(id: string): boolean {
+  return useQuery({ ...savedIds, select: (ids) => ids.includes(id) }).data ?? false
+}
+
 function showSaved(id: string, saved: boolean): void {
   queryClient.setQueryData(savedIds.queryKey, (ids = []) =>
     saved ? [...ids, id] : ids.filter((other) => other !== id),

@@ -1,9 +1,9 @@
 import type { SignedIn } from '@saoek/domain'
-import { Image } from 'expo-image'
 import { eraseReceivedFiles } from '../api/transfer'
 import { useSession } from '../store/session'
 import { emptyAccountStores, loadStores } from '../store/stored'
 import { keychain } from './keychain'
+import { emptyPhotoCache } from './photoCache'
 import { queryClient } from './queryClient'
 import { storedCache } from './storedCache'
 
@@ -13,11 +13,7 @@ async function emptyEveryCache(): Promise<void> {
   queryClient.clear()
   emptyAccountStores()
   eraseReceivedFiles()
-  await Promise.all([
-    storedCache.persister.removeClient(),
-    Image.clearDiskCache(),
-    Image.clearMemoryCache(),
-  ])
+  await Promise.all([storedCache.persister.removeClient(), emptyPhotoCache()])
 }
 
 export async function restoreSession(): Promise<void> {

@@ -7,6 +7,8 @@ import { ProfileContext, useFreshProfile } from '../hooks/profile'
 import { useLiveUpdates } from '../hooks/useLiveUpdates'
 import { usePush } from '../hooks/usePush'
 import { useUnsentSync } from '../hooks/useUnsentSync'
+import { useLanguage } from '../i18n'
+import { declareLanguage } from '../lib/browserAccess'
 import { startCrashReports } from '../lib/crashReports'
 import { SignInScreen } from '../screens/auth/SignInScreen'
 import { useSession } from '../store/session'
@@ -31,6 +33,8 @@ export function Entrance({ fromHome }: { fromHome: boolean }): ReactNode {
   const { token, profile } = useSession()
   const dsn = useConfig().data?.sentryDsn
   const userId = profile?.id
+  const language = useLanguage()
+  useEffect(() => declareLanguage(language), [language])
   useEffect(() => {
     if (dsn) startCrashReports(dsn, userId)
   }, [dsn, userId])

@@ -14,6 +14,7 @@ import { Banner } from '../../components/Banner'
 import { Button } from '../../components/Button'
 import { Fetched } from '../../components/Fetched'
 import { Column, Row } from '../../components/Layout'
+import { LIST_TUNING } from '../../components/ListPage'
 import { LargeTitle, PageFrame, useEndRoom } from '../../components/PageFrame'
 import { Section } from '../../components/Section'
 import { RowsSkeleton } from '../../components/Skeleton'
@@ -34,7 +35,6 @@ import { TotalBar } from './TotalBar'
 /** A line, or the count that heads the lines saved for later. */
 type CartEntry = CartLine | number
 
-const KEEP_OFFSET = { disabled: true }
 const keyOf = (entry: CartEntry): string => (typeof entry === 'number' ? 'saved' : entry.productId)
 const typeOf = (entry: CartEntry): string => typeof entry
 
@@ -151,7 +151,7 @@ export function CartScreen(): ReactNode {
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={drawEntry}
-        maintainVisibleContentPosition={KEEP_OFFSET}
+        {...LIST_TUNING}
         contentContainerStyle={room}
         ListHeaderComponent={header}
       />

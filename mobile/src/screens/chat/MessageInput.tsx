@@ -78,5 +78,5 @@ export function MessageInput({ threadId }: { threadId: string }): ReactNode {
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-end', marginLeft: -10 },
   box: { flex: 1, minHeight: TARGET, marginRight: 8, borderRadius: radius.sheet },
-  input: { maxHeight: 120, paddingVertical: 9 },
+  input: { maxHeight: 120 },
 })

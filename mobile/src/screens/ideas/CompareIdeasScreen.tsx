@@ -48,7 +48,7 @@ function Table({ ideas }: { ideas: Idea[] }): ReactNode {
     <>
       <Row top>
         {ideas.map(({ id, title, pictures }) => (
-          <Tap key={id} role="link" onPress={() => stack.push('Idea', { id })} style={styles.head}>
+          <Tap key={id} onPress={() => stack.push('Idea', { id })} style={styles.head}>
             <Photo picture={pictures[0]} width={240} style={styles.cover} />
             <Text variant="tag" align="center" numberOfLines={2}>
               {title}

@@ -26,7 +26,7 @@ export const IdeaCard = memo(function IdeaCard({ idea, children }: IdeaCardProps
   const area = areaM2 && words.area(formatQuantity(areaM2, areaM2 < 20 ? 1 : 0))
   return (
     <Card flush testID="idea-card" style={styles.card}>
-      <Tap role="link" onPress={() => stack.push('Idea', { id })}>
+      <Tap onPress={() => stack.push('Idea', { id })}>
         <Photo picture={idea.pictures[0]} width={PICTURE_WIDTH} style={styles.picture} />
         <View style={styles.words}>
           <Text strong numberOfLines={2}>

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 import { Icon } from '../../components/Icon'
 import { RoundButton } from '../../components/RoundButton'
 import { Tap } from '../../components/Tap'
-import { markSaved, useSavedIds } from '../../hooks/savedIdeas'
+import { markSaved, useIsSaved } from '../../hooks/savedIdeas'
 import { useWords } from '../../i18n'
 import { tick } from '../../lib/feedback'
 import { makeStyles, radius } from '../../theme'
@@ -12,7 +12,7 @@ import { makeStyles, radius } from '../../theme'
 export function SaveHeart({ idea, onCard }: { idea: IdeaSummary; onCard?: boolean }): ReactNode {
   const styles = useStyles()
   const words = useWords('ideas')
-  const saved = useSavedIds().includes(idea.id)
+  const saved = useIsSaved(idea.id)
   const icon = saved ? 'heart' : 'heart-outline'
   const color = saved ? 'red' : 'text'
   const control = {

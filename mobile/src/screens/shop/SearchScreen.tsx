@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react'
+import { memo, useCallback, useDeferredValue, useState, type ReactNode } from 'react'
 import { Chip } from '../../components/Chip'
 import { ChipCloud } from '../../components/Choices'
 import { Row } from '../../components/Layout'
@@ -13,19 +13,54 @@ import type { RouteProps } from '../../navigation/routes'
 import { rememberSearch, useShop } from '../../store/shop'
 import { ProductRow } from './ProductRow'
 
+interface SuggestionsProps {
+  suggested: NonNullable<ReturnType<typeof useSuggestions>['data']>
+  onSearch: (phrase: string) => void
+}
+
+const Suggestions = memo(function Suggestions({
+  suggested: { phrases, products },
+  onSearch,
+}: SuggestionsProps): ReactNode {
+  return (
+    <>
+      {phrases.length > 0 && (
+        <Menu>
+          {phrases.map((phrase) => (
+            <MenuRow
+              key={phrase}
+              icon="return-down-forward-outline"
+              tone="grey"
+              label={phrase}
+              onPress={() => onSearch(phrase)}
+            />
+          ))}
+        </Menu>
+      )}
+      {products.map((product) => (
+        <ProductRow key={product.id} product={product} />
+      ))}
+    </>
+  )
+})
+
 export function SearchScreen({ route, navigation }: RouteProps<'ProductSearch'>): ReactNode {
   const words = useWords('shop').search
   const { clear } = useWords('common')
   const [text, setText] = useState(route.params?.q ?? '')
-  const typed = text.trim()
-  const suggested = useSuggestions(useSettled(typed, 120)).data
+  // What lies under the box is drawn in the background, so that no key waits for it.
+  const typed = useDeferredValue(text.trim())
+  const suggested = useDeferredValue(useSuggestions(useSettled(typed, 120)).data)
   const recent = useShop((shop) => shop.recentSearches)
 
-  function search(q: string): void {
-    if (!q) return
-    rememberSearch(q)
-    navigation.popTo('Products', { q })
-  }
+  const search = useCallback(
+    (q: string) => {
+      if (!q) return
+      rememberSearch(q)
+      navigation.popTo('Products', { q })
+    },
+    [navigation],
+  )
 
   const chips = (phrases: string[]): ReactNode => (
     <ChipCloud>
@@ -42,26 +77,19 @@ export function SearchScreen({ route, navigation }: RouteProps<'ProductSearch'>)
           label={words.label}
           value={text}
           onChangeText={setText}
-          onSubmitEditing={() => search(typed)}
+          onSubmitEditing={() => search(text.trim())}
         />
       </Row>
       {typed ? (
         <>
           <Menu>
-            <MenuRow icon="search-outline" label={words.for(typed)} onPress={() => search(typed)} />
-            {suggested?.phrases.map((phrase) => (
-              <MenuRow
-                key={phrase}
-                icon="return-down-forward-outline"
-                tone="grey"
-                label={phrase}
-                onPress={() => search(phrase)}
-              />
-            ))}
+            <MenuRow
+              icon="search-outline"
+              label={words.for(typed)}
+              onPress={() => search(text.trim())}
+            />
           </Menu>
-          {suggested?.products.map((product) => (
-            <ProductRow key={product.id} product={product} />
-          ))}
+          {suggested && <Suggestions suggested={suggested} onSearch={search} />}
         </>
       ) : (
         <>

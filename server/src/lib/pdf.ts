@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises'
 import { buffer } from 'node:stream/consumers'
 import { breakLines, SARABUN, stackMarks } from './pdfText'
 
@@ -119,8 +120,11 @@ export class PdfWriter {
 
 /** Reading a font's tables takes longer than writing a page, so every document shares them. */
 async function openFonts(): Promise<Record<keyof typeof SARABUN, unknown>> {
-  const { openSync } = await import('fontkit')
-  return { regular: openSync(SARABUN.regular), bold: openSync(SARABUN.bold) }
+  const { create } = await import('fontkit')
+  return {
+    regular: create(await readFile(SARABUN.regular)),
+    bold: create(await readFile(SARABUN.bold)),
+  }
 }
 
 let fonts: ReturnType<typeof openFonts> | undefined

@@ -1,12 +1,11 @@
 import { existsSync } from 'node:fs'
-import { readFile, stat } from 'node:fs/promises'
+import { stat } from 'node:fs/promises'
 import { join } from 'node:path'
-import { LIMITS, type Picture } from '@saoek/domain'
+import { LIMITS } from '@saoek/domain'
 import pLimit from 'p-limit'
 import sharp from 'sharp'
 import { rgbaToThumbHash } from 'thumbhash'
 import { refuseFile } from '../i18n/files'
-import { sha256 } from './hash'
 import { tooLarge, type ReceivedFile } from './receiveFile'
 import { writeWhole } from './writeWhole'
 
@@ -55,17 +54,4 @@ export async function pictureAtWidth(
     await writeWhole(derived, await resized.webp({ quality: 76, effort: 2 }).toBuffer())
   })
   return derived
-}
-
-/** A file in one of an area's `pictureFolders`. Its link changes whenever its content does. */
-export async function describePicture(
-  name: string,
-  folder: string,
-  file: string,
-): Promise<Picture> {
-  const bytes = await readFile(join(folder, file))
-  return {
-    url: `/pictures/${name}/${file}?v=${sha256(bytes).slice(0, 10)}`,
-    thumbhash: await thumbhashOf(bytes),
-  }
 }

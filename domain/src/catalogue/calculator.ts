@@ -14,6 +14,7 @@ import {
 import { JOB_SURFACES, type JobFigures, type JobSurface, type KeptRoom } from './room'
 import { productType, type Goods } from './specs'
 import { cheapestTinMix } from './tinMix'
+import { usualWastePct } from './waste'
 
 export interface Calculator {
   /** What the product can go on, the likeliest first. */
@@ -29,23 +30,23 @@ export interface JobPart {
   costTHB: Baht
 }
 
-/** Each row: a category, the types within it (all, if none is named), surfaces and waste. */
-const CALCULATORS: [string, string[], JobSurface[], wastePct: number][] = [
-  ['tiles', [], ['floor', 'walls', 'wall'], 10],
-  ['flooring', [], ['floor'], 7],
-  ['paint', ['ceiling'], ['ceiling'], 10],
-  ['paint', [], ['walls', 'wall', 'ceiling'], 10],
-  ['blocks', ['brick'], ['walls', 'wall'], 0],
-  ['blocks', [], ['walls', 'wall'], 5],
-  ['roofing', [], ['roof'], 5],
-  ['boards', ['siding'], ['walls', 'wall'], 5],
-  ['boards', [], ['ceiling', 'walls', 'wall'], 5],
-  ['concrete', [], ['slab'], 5],
-  ['insulation', [], ['ceiling'], 5],
-  ['waterproofing', [], ['floor', 'walls', 'wall'], 10],
-  ['cement', ['render', 'skim'], ['walls', 'wall'], 5],
-  ['cement', ['screed'], ['floor'], 5],
-  ['garden', ['paver', 'stepping', 'decking', 'turf', 'gravel'], ['floor'], 5],
+/** Each row: a category, the types within it (all, if none is named) and surfaces. */
+const CALCULATORS: [string, string[], JobSurface[]][] = [
+  ['tiles', [], ['floor', 'walls', 'wall']],
+  ['flooring', [], ['floor']],
+  ['paint', ['ceiling'], ['ceiling']],
+  ['paint', [], ['walls', 'wall', 'ceiling']],
+  ['blocks', ['brick'], ['walls', 'wall']],
+  ['blocks', [], ['walls', 'wall']],
+  ['roofing', [], ['roof']],
+  ['boards', ['siding'], ['walls', 'wall']],
+  ['boards', [], ['ceiling', 'walls', 'wall']],
+  ['concrete', [], ['slab']],
+  ['insulation', [], ['ceiling']],
+  ['waterproofing', [], ['floor', 'walls', 'wall']],
+  ['cement', ['render', 'skim'], ['walls', 'wall']],
+  ['cement', ['screed'], ['floor']],
+  ['garden', ['paver', 'stepping', 'decking', 'turf', 'gravel'], ['floor']],
 ]
 
 export function calculatorFor(goods: Goods): Calculator | undefined {
@@ -64,7 +65,7 @@ export function calculatorFor(goods: Goods): Calculator | undefined {
   return {
     surfaces,
     usual: {
-      wastePct: row[3],
+      wastePct: usualWastePct(goods.category, type),
       coats: type === 'primer' ? 1 : 2,
       eavesM: 1,
       pitch: 30,

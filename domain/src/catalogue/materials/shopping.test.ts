@@ -27,3 +27,7 @@ test('a second tap adds only what has left the cart unpaid', () => {
 test('a line that was bought is not bought again as another product', () => {
   expect(toBuy([line('floor', 2, 'other')], { grout: 2 }, {})).toEqual([0])
 })
+
+test('a line that was bought only in part is still to buy as another product', () => {
+  expect(toBuy([line('wall', 5, 'other')], { grout: 1 }, {})).toEqual([5])
+})

@@ -51,13 +51,16 @@ export function withProgress(
   return lines.map((line) => {
     const { productId = '', pack, qty = 0 } = carted[line.key] ?? {}
     const bought = draw(pools.ordered, productId, qty)
-    if (productId !== line.productId || pack !== line.pack)
+    if (productId !== line.productId || pack !== line.pack) {
+      // Packs of another product do not add up with these, so only a whole purchase settles the line.
+      const settled = bought > 0 && bought === qty ? line.qty : 0
       return {
         ...line,
-        bought: bought && line.qty,
+        bought: settled,
         inCart: 0,
-        toBuy: isCounted(line) && !bought ? line.qty : 0,
+        toBuy: isCounted(line) ? line.qty - settled : 0,
       }
+    }
     const inCart = draw(pools.cart, productId, qty - bought)
     return {
       ...line,

@@ -61,7 +61,7 @@ const CATEGORIES: [IdeaCategory, string][] = [
 const HOUSE = '\\b(?:houses?|homes?|villas?|cottages?)\\b|(?<!หน้า|หลัง|ข้าง)บ้าน'
 const OTHER_ROOM = /kitchen|living|ครัว|ห้องนั่งเล่น|ห้องรับแขก/
 const FILLER =
-  /\b(?:a|an|the|with|and|for|on|in|of|style|ideas?|designs?|plans?|baht|i|want|beautiful|nice|decor)\b|อยาก(?:ได้)?|สร้าง|(?:ตก)?แต่ง|สวย|ๆ|ขนาด|แบบ|สไตล์|ไอเดีย|พร้อม|สำหรับ|และ|บาท|(?<![ก-๙])มี(?![ก-๙])/g
+  /\b(?:a|an|the|with|and|for|on|in|of|style|ideas?|designs?|plans?|baht|i|want|beautiful|nice|cheap|decor)\b|อยาก(?:ได้)?|สร้าง|(?:ตก)?แต่ง|สวย|ราคา(?:ถูก|ประหยัด)|ๆ|ขนาด|แบบ|สไตล์|ไอเดีย|พร้อม|สำหรับ|และ|บาท|(?<![ก-๙])มี(?![ก-๙])/g
 
 function withMisspeltStyle(wish: IdeaWish): IdeaWish {
   const names = new Set(LONG_STYLE_NAMES.keys())

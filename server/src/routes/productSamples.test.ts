@@ -4,6 +4,7 @@ import { importSamples } from '@saoek/dev/catalogue/priceList'
 import { SAMPLE_RANGE } from '@saoek/dev/catalogue/range/index'
 import { PICTURE_FOLDER, pictureFile } from '@saoek/dev/catalogue/sample'
 import {
+  calculatorFor,
   Exact,
   familyAxes,
   getIdeaMaterials,
@@ -11,6 +12,8 @@ import {
   getRelatedProducts,
   listIdeasUsingProduct,
   listShelves,
+  NEEDS,
+  needsMetBy,
   planJob,
   suggestProducts,
   sumExact,
@@ -52,11 +55,21 @@ test.each([
   ['half inch pvc pipe', /pipe 1\/2 inch/],
   ['600x600 tile', /60×60/],
   ['leaking roof', /waterproofing/i],
+  ['กาวติดกระเบื้อง', /tile adhesive/],
   ['สีกันสนิม', /Anti-rust/],
   ['อยากได้ชักโครกราคาถูก', /toilet/],
 ])('every word of "%s" is understood', async (q, name) => {
   const { items, isPartial } = await shop.list({ q, kind: 'material' })
   expect([items[0].name, isPartial]).toEqual([expect.stringMatching(name), undefined])
+})
+
+test.each([
+  ['ประตูห้องน้ำเก๋ไก๋', /bathroom door/],
+  ['squeaky bathroom door', /bathroom door/],
+  ['grout for squeaky tiles', /grout/i],
+])('a partial match for "%s" is the thing that it asks for', async (q, name) => {
+  const { items, isPartial } = await shop.list({ q })
+  expect([items[0].name, isPartial]).toEqual([expect.stringMatching(name), true])
 })
 
 test('a product is found by either of its names, and by its Thai name with no spaces', async () => {
@@ -107,6 +120,12 @@ test('a large porcelain tile is offered an adhesive that can hold it', async () 
   const { goesWith } = await detailOf('TIL-MRB-09')
   expect(goesWith[0].product.specs.bond).toBe('C2')
   expect(Number(goesWith[0].product.specs.max_tile_cm)).toBeGreaterThanOrEqual(120)
+})
+
+test('a calculator and a material list allow the same waste for a product', () => {
+  for (const sample of SAMPLE_RANGE)
+    for (const need of calculatorFor(sample) ? needsMetBy(sample) : [])
+      expect(calculatorFor(sample).usual.wastePct, sample.sku).toBe(NEEDS[need].rule.wastePct)
 })
 
 test('an export of the whole range imports back unchanged', async () => {

@@ -9,7 +9,7 @@ import {
 } from '@saoek/domain'
 import { z } from 'zod'
 import { countFacets } from '../lib/catalogue/facetCounts'
-import { productLexicon, productSearch } from '../lib/catalogue/productTerms'
+import { productLexicon, productSearch, SEARCH_MANNERS } from '../lib/catalogue/productTerms'
 import type { Db } from '../lib/db'
 import { readCursor, writeCursor } from '../lib/paging'
 import { foldText, onOtherLayout, respell } from '../lib/search'
@@ -21,7 +21,7 @@ import {
 } from '../models/productListings'
 
 /** One way to take what was typed. */
-const Reading = z.object({ text: z.string(), manner: z.enum(['whole', 'unfinished', 'partial']) })
+const Reading = z.object({ text: z.string(), manner: z.enum(SEARCH_MANNERS) })
 type Reading = z.infer<typeof Reading>
 
 const Position = z.object({
@@ -41,6 +41,7 @@ async function* secondReadings(db: Db, text: string): AsyncGenerator<Reading> {
   const respelled = respell(text, known)
   yield { text: respelled, manner: 'whole' }
   if (mayBeRetyped) yield { text: respell(retyped, known), manner: 'whole' }
+  yield { text: respelled, manner: 'head' }
   yield { text: respelled, manner: 'partial' }
 }
 
@@ -91,7 +92,7 @@ export async function productPageJson(
           reading: carried,
         }
   const total = position?.total ?? found.total
-  const isPartial = reading?.manner === 'partial'
+  const isPartial = reading?.manner === 'head' || reading?.manner === 'partial'
   const rest: Omit<ProductPage, 'items'> = {
     nextCursor: end && writeCursor({ after: end, total, reading }, scope),
     total,

@@ -20,6 +20,7 @@ type Reader = (named: Named) => Exact | string | false | undefined
 const NUMBER = '\\d{1,5}(?:\\.\\d{1,3})?'
 const ALONE = '(?<![\\d./x-])'
 const LITRES_A_GALLON = '3.785'
+const NARROWEST_BOARD_CM = 60
 const MM = 'mm\\b|มม|มิล'
 const METRES = 'm\\b|met(?:re|er)|ม\\.|เมตร'
 
@@ -60,6 +61,14 @@ function sidesIn({ name, category, type }: Named): Exact[] | undefined {
   return sides.map((side) => new Exact(side).times(scale))
 }
 
+/** Mortar joints and the overlap of siding mean that their size does not give their coverage. */
+function faceIn(named: Named): string | undefined {
+  const face = sidesIn(named)?.slice(-2)
+  const isMortared = named.category === 'blocks' && named.type !== 'aac'
+  const isSiding = named.category === 'boards' && face?.some((side) => side.lt(NARROWEST_BOARD_CM))
+  return isMortared || isSiding ? undefined : face?.join('x')
+}
+
 function eitherOrBoth(
   name: string,
   patterns: Record<string, RegExp>,
@@ -75,7 +84,7 @@ const isBundle = ({ unit }: Named): boolean => ['box', 'pack', 'roll'].includes(
 
 const READERS: Partial<Record<SpecKey, Reader>> = {
   type: ({ type }) => type,
-  size_cm: (named) => sidesIn(named)?.slice(-2).join('x'),
+  size_cm: faceIn,
   thickness_mm: (named) =>
     sidesIn(named)?.at(-3)?.times(10) ??
     (named.category === 'boards' && figureIn(named.name, 'mm')),

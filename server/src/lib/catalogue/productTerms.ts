@@ -6,7 +6,16 @@ import {
   type Language,
   type StockedProduct,
 } from '@saoek/domain'
-import { isFigure, isThai, Lexicon, remembering, runsOf, thaiWordsOf, tsqueryOf } from '../search'
+import {
+  isFigure,
+  isThai,
+  Lexicon,
+  remembering,
+  runsOf,
+  thaiWordsOf,
+  tsqueryOf,
+  type Clause,
+} from '../search'
 import { DESCRIPTIVE_WORDS, TRADE_WORDS } from './tradeWords'
 
 export const productLexicon = new Lexicon([...TRADE_WORDS, ...DESCRIPTIVE_WORDS])
@@ -110,22 +119,28 @@ export function spellingsIn(runs: Set<string>): string[] {
   )
 }
 
-export type SearchManner = 'whole' | 'unfinished' | 'partial'
+export const SEARCH_MANNERS = ['whole', 'unfinished', 'head', 'partial'] as const
+
+const thingsIn = (typed: string): Clause[] =>
+  productLexicon.clausesOf(typed).filter(([[term]]) => THINGS.has(term))
+
+/** What is wanted, as against what it is for: Thai names it first, and English last. */
+function headOf(typed: string): Clause[] {
+  const things = thingsIn(typed.split(/ (?:for|with) /)[0])
+  return runsOf(typed).some(isThai) ? things.slice(0, 1) : things.slice(-1)
+}
 
 /** `match` finds the products and `rank` orders them. Both are `tsquery` literals. */
 export function productSearch(
   typed: string,
-  manner: SearchManner,
+  manner: (typeof SEARCH_MANNERS)[number],
 ): { match: string; rank: string } {
   const clauses = productLexicon.clausesOf(typed, manner === 'unfinished')
   const sku = [[skuTerm(typed)]]
   const words =
     manner === 'partial'
-      ? tsqueryOf(
-          clauses.filter(([[term]]) => THINGS.has(term)),
-          '|',
-        )
-      : tsqueryOf(clauses)
+      ? tsqueryOf(thingsIn(typed), '|')
+      : tsqueryOf(manner === 'head' ? headOf(typed) : clauses)
   return {
     match: [tsqueryOf([sku]), words].filter(Boolean).join('|'),
     rank: tsqueryOf([sku, ...clauses.map(([[term]]) => [[term]])], '|'),

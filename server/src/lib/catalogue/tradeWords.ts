@@ -49,7 +49,7 @@ spc, vinyl, lvt, กระเบื้องยาง, ไวนิล
 laminate, ลามิเนต
 underlay, โฟมรองพื้น
 skirting, baseboard, บัวพื้น, บัวเชิงผนัง
-tile adhesive, tile glue, thinset, ปูนกาว, กาวซีเมนต์, กาวปูกระเบื้อง
+tile adhesive, tile glue, thinset, ปูนกาว, กาวซีเมนต์, กาวปูกระเบื้อง, กาวติดกระเบื้อง
 adhesive, glue, กาว
 grout, ยาแนว, กาวยาแนว
 silicone, sealant, caulk, ซิลิโคน, ซิลิโคลน
@@ -67,7 +67,7 @@ screen, mosquito net, มุ้งลวด, มุ้ง
 bathroom, restroom, washroom, ห้องน้ำ
 kitchen, ครัว, ห้องครัว
 toilet, toilet bowl, wc, ชักโครก, ชักโคก, โถส้วม, ส้วม, สุขภัณฑ์, โถสุขภัณฑ์
-basin, washbasin, อ่างล้างหน้า, อ่างล้างมือ
+basin, washbasin, bathroom sink, อ่างล้างหน้า, อ่างล้างมือ
 sink, อ่างล้างจาน, ซิงค์, ซิงค์ล้างจาน
 bathtub, bath, tub, อ่างอาบน้ำ
 tap, faucet, ก๊อก, ก็อก, ก๊อกน้ำ, ก็อกน้ำ
@@ -79,14 +79,14 @@ elbow, ข้องอ
 tank, water tank, ถังเก็บน้ำ, ถังน้ำ, แท็งก์, แท็งก์น้ำ, แทงค์, แทงค์น้ำ
 septic tank, septic, ถังบำบัด, ถังแซท, บ่อเกรอะ
 pump, ปั๊ม, ปั้ม
-wire, cable, สายไฟ
+wire, cable, electrical wire, electrical cable, สายไฟ
 switch, สวิตช์, สวิตซ์, สวิทซ์, สวิทช์
 socket, outlet, power point, เต้ารับ, ปลั๊ก, ปลั๊กไฟ
 downlight, ดาวน์ไลท์, ดาวไลท์
 bulb, light bulb, หลอดไฟ
 paver, paving, บล็อกปูพื้น, ตัวหนอน
 deck, decking, terrace, ระเบียง
-artificial grass, turf, หญ้าเทียม
+artificial grass, fake grass, turf, หญ้าเทียม
 fence, รั้ว
 service, contractor, บริการ, ช่าง, ผู้รับเหมา, รับเหมา
 renovation, renovate, remodel, รีโนเวท, ปรับปรุง

@@ -30,6 +30,9 @@ export interface IdeaSource {
   fingerprint: string | null
 }
 
+/** Raise the number when `ideaColumns` changes. Servers store the library again as they start. */
+export const IDEA_COLUMNS_VERSION = JSON.stringify([1, IDEA_LEXICON.words])
+
 const ROOF_WORDS: Partial<Record<DesignModel['roofs'][number]['form'], string>> = {
   gable: 'gable roof หลังคาจั่ว',
   hip: 'hip roof หลังคาปั้นหยา',

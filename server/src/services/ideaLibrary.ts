@@ -1,7 +1,7 @@
 import { readLibrary } from '@saoek/content'
 import type { Database } from '../lib/db'
 import { sha256 } from '../lib/hash'
-import { ideaColumns, type IdeaSource } from '../lib/ideaRecord'
+import { IDEA_COLUMNS_VERSION, ideaColumns, type IdeaSource } from '../lib/ideaRecord'
 import { lockLibrary, readFingerprints, readIdeaSources, writeIdeas } from '../models/ideas'
 import { readRates } from '../models/rates'
 
@@ -33,7 +33,7 @@ function sourceOf(
     shipped: { category, style, pictures, ...words },
     edits: {},
   }
-  return { ...source, fingerprint: sha256(JSON.stringify(source)) }
+  return { ...source, fingerprint: sha256(IDEA_COLUMNS_VERSION + JSON.stringify(source)) }
 }
 
 /** Stores the shipped ideas that are new or have changed, under whatever ops has edited. */

@@ -50,12 +50,18 @@ export async function loadJobs({ signIn }: SampleContext): Promise<void> {
     body: { jobId: id, pointsUsed: 0, expectedPayTHB: '68000' },
   })
   await owner.call(payOrder, { params: order, body: { card: testCard() } })
-  for (const { days, ...milestone } of MILESTONES) {
+  // Last first: a job whose only milestone is done would count as completed.
+  for (const [index, { days, ...milestone }] of [...MILESTONES.entries()].reverse()) {
     const photoIds =
       milestone.status === 'in_progress' ? await copyPicture(ops, bathroom, 'photo') : []
     await ops.call(addMilestone, {
       params: { id },
-      body: { ...milestone, photoIds, date: daysAfter(bangkokDay(new Date()), days) },
+      body: {
+        ...milestone,
+        order: index + 1,
+        photoIds,
+        date: daysAfter(bangkokDay(new Date()), days),
+      },
     })
   }
 }

@@ -34,7 +34,10 @@ export function useSavedIds(): string[] {
 }
 
 export function useIsSaved(id: string): boolean {
-  return useQuery({ ...savedIds, select: (ids) => ids.includes(id) }).data ?? false
+  return (
+    useQuery({ ...savedIds, select: (ids) => ids.includes(id), notifyOnChangeProps: ['data'] })
+      .data ?? false
+  )
 }
 
 function showSaved(id: string, saved: boolean): void {

@@ -19,6 +19,8 @@ export const queryClient = new QueryClient({
     queries: {
       staleTime: 30_000,
       gcTime: CACHE_LIFE_MS,
+      // By default only fields that have been read are watched, and a page reads its query late.
+      notifyOnChangeProps: 'all',
       retry: (failures, error) => failures < 1 && !isRefusal(error),
     },
     // A write made offline fails at once, and is not sent by surprise later.

@@ -55,8 +55,7 @@ export async function addSpellings(tx: Tx, words: string[]): Promise<void> {
   ])
 }
 
-/** The shelves of some categories, and the tiers of the needs that they meet. */
-export async function refreshSummaries(tx: Tx, categories: string[]): Promise<void> {
+export async function refreshShelves(tx: Tx, categories: string[]): Promise<void> {
   await tx.query('DELETE FROM product_shelves WHERE category = ANY ($1)', [categories])
   await tx.query(
     `INSERT INTO product_shelves
@@ -68,6 +67,10 @@ export async function refreshSummaries(tx: Tx, categories: string[]): Promise<vo
     [categories],
     { replan: true },
   )
+}
+
+/** The tiers of the needs that some categories meet. */
+export async function refreshTiers(tx: Tx, categories: string[]): Promise<void> {
   const needs = NEED_IDS.filter((need) => categories.includes(NEEDS[need].category))
   await tx.query('DELETE FROM need_tiers WHERE need = ANY ($1)', [needs])
   await tx.query(

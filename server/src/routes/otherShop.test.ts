@@ -9,6 +9,7 @@ import {
 } from '@saoek/domain'
 import { beforeAll, expect, test } from 'vitest'
 import { shopForTests } from '../../test/catalogue'
+import { uploadPhoto } from '../../test/planning'
 
 // A price list with its own headings, categories and units, and every figure inside a name.
 const shop = shopForTests()
@@ -113,4 +114,12 @@ test('a model name used in two categories makes two families', async () => {
   await shop.load('รหัส,รุ่น\n3001,Eco\n3002,Eco\n4001,Eco')
   const { family } = await shop.buyer.call(getRelatedProducts, { params: await onSale('3001') })
   expect(family.map(({ sku }) => sku)).toEqual(['3001', '3002'])
+})
+
+test("a product's first photo shows on its category's tile at once", async () => {
+  const { id, category } = await shop.stocked('3001')
+  const pictureId = await uploadPhoto(shop.ops, 'public')
+  await shop.ops.patch(`/ops/products/${id}`, { pictureIds: [pictureId] })
+  const { items } = (await shop.buyer.get('/products/categories')).body
+  expect(items.find((shelf) => shelf.category === category).picture.url).toContain(pictureId)
 })

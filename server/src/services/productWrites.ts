@@ -11,7 +11,8 @@ import {
   addSpellings,
   claimIndexVersion,
   refreshStatistics,
-  refreshSummaries,
+  refreshShelves,
+  refreshTiers,
   withdrawListings,
   writeListings,
 } from '../models/productIndex'
@@ -46,6 +47,14 @@ async function writeBatch(tx: Tx, batch: Revision[], rows: IndexRow[]): Promise<
   await writeListings(tx, rows)
 }
 
+function categoriesOf(revisions: Revision[]): string[] {
+  return [
+    ...new Set(
+      revisions.flatMap(({ record, stored = record }) => [record.category, stored.category]),
+    ),
+  ]
+}
+
 /** Works out each batch while the database writes the one before. */
 async function list(tx: Tx, revisions: Revision[]): Promise<void> {
   const runsSeen = new Set<string>()
@@ -64,19 +73,13 @@ async function list(tx: Tx, revisions: Revision[]): Promise<void> {
   await writing
   await addSpellings(tx, spellingsIn(runsSeen))
   if (revisions.length >= ROWS_A_STATEMENT) await refreshStatistics(tx)
-  const categories = revisions.flatMap(({ record, stored = record }) => [
-    record.category,
-    stored.category,
-  ])
-  await refreshSummaries(tx, [...new Set(categories)])
+  await refreshTiers(tx, categoriesOf(revisions))
 }
 
 /** The caller holds the catalogue's lock. */
 export async function saveRevisions(tx: Tx, revisions: Revision[]): Promise<void> {
-  await list(
-    tx,
-    revisions.filter(({ changed }) => changed.join() !== 'stock'),
-  )
+  const relisted = revisions.filter(({ changed }) => changed.join() !== 'stock')
+  await list(tx, relisted)
   // Last, because from here to the commit a sale of these products has to wait.
   const edits = revisions.filter(({ stored }) => stored)
   await lockProductsForEdit(
@@ -91,6 +94,7 @@ export async function saveRevisions(tx: Tx, revisions: Revision[]): Promise<void
         stock: changed.includes('stock') ? record.stock : null,
       })),
     )
+  await refreshShelves(tx, categoriesOf(relisted))
 }
 
 /** Creates a product, or changes the one with this `id`. */

@@ -71,7 +71,7 @@ export const signInWithGoogle = endpoint({
 export const signOut = endpoint({
   method: 'post',
   path: '/auth/sign-out',
-  summary: 'End this session and its sockets',
+  summary: 'End the caller’s session and its sockets',
   access: 'signed_in',
   reply: Done,
 })

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { makeStyles, radius, space } from '../theme'
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
@@ -13,10 +13,11 @@ export interface Figure {
 /** Key facts as tiles, three to a row on a phone. */
 export function Figures({ figures }: { figures: Figure[] }): ReactNode {
   const styles = useStyles()
+  const minWidth = 72 * useWindowDimensions().fontScale
   return (
     <View style={styles.grid}>
       {figures.map(({ icon, value, label }) => (
-        <View key={label} accessible style={styles.tile}>
+        <View key={label} accessible style={[styles.tile, { minWidth }]}>
           <Icon name={icon} size={18} color="green" />
           <Text variant="heading" style={styles.value}>
             {value}

@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native'
 import {
   AnimatedFlashList,
   type FlashList,
@@ -70,6 +71,7 @@ export function ListPage<T extends { id: string }>(props: ListPageProps<T>): Rea
   const { margin } = useContentBox(frame.wide)
   const paddingBottom = useEndRoom(!!frame.footer)
   const list = useRef<FlashListRef<T>>(null)
+  useScrollToTop(list)
   const [titleHeight, setTitleHeight] = useState(0)
   const [topHeight, setTopHeight] = useState(0)
 

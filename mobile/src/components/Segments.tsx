@@ -38,7 +38,12 @@ export function Segments<T extends string>({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  track: { flexDirection: 'row', borderRadius: radius.bar, backgroundColor: colors.greyTint },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.bar,
+    backgroundColor: colors.greyTint,
+  },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

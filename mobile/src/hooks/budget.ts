@@ -113,8 +113,13 @@ export async function sendPlan(change: UnsentPlan): Promise<void> {
     if (deleted) await call(deleteBudgetPlan, { params: { id: plan.id }, query: { basedOn } })
     else settled = { plan: await call(saveBudgetPlan, { body: { ...plan, basedOn } }) }
   } catch (error) {
-    // A 404 means that it is deleted there too. After any other failure the change stays here.
-    if (!isRefusal(error) || error.status !== 404) throw error
+    if (!isRefusal(error)) throw error
+    const refused = { ...change, refusal: error.message }
+    // A 404 means that it is deleted there too.
+    if (error.status !== 404)
+      return changeUnsent(({ plans }) => ({
+        plans: plans.map((one) => (one === change ? refused : one)),
+      }))
   }
   if (settled.plan.id !== plan.id) toast.note(wordsNow('budget').bothKept)
   queryClient.setQueryData<PlanPages>(budgetKeys.list, (data = NO_PAGES) =>

@@ -20,7 +20,7 @@ function drainer<T>(next: () => T | undefined, send: (item: T) => Promise<void>)
   return () => running || drain().catch(() => undefined)
 }
 
-const sendPlans = drainer(() => unsentNow().plans[0], sendPlan)
+const sendPlans = drainer(() => unsentNow().plans.find(({ refusal }) => !refusal), sendPlan)
 const sendMessages = drainer(
   () => unsentNow().messages.find(({ refusal }) => !refusal),
   sendQueuedMessage,

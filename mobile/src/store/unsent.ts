@@ -2,17 +2,20 @@ import type { BudgetPlan, OutgoingMessage, StoredFile } from '@saoek/domain'
 import { useSession } from './session'
 import { phoneStore } from './stored'
 
-export interface UnsentPlan {
+interface Refusable {
+  /** Why the server refused it. It is then kept to be read, and holds up nothing behind it. */
+  refusal?: string
+}
+
+export interface UnsentPlan extends Refusable {
   plan: BudgetPlan
   /** The revisions that this one replaces. */
   basedOn: string[]
   deleted?: boolean
 }
 
-export interface UnsentMessage extends OutgoingMessage {
+export interface UnsentMessage extends OutgoingMessage, Refusable {
   photo?: StoredFile
-  /** Why the server refused it. It is then kept to be read, and not sent again. */
-  refusal?: string
 }
 
 export interface Unsent {

@@ -54,3 +54,10 @@ export function useContentBox(wide = false): ContentBox {
   const width = Math.min(screen - 2 * gutter, wide ? 1080 : 720)
   return { width, margin: (screen - width) / 2 }
 }
+
+/** How many cells fit across a wide page, if each needs `least` points at the usual text size. */
+export function useColumns(least: number, onPhone: number): number {
+  const { fontScale } = useWindowDimensions()
+  const columns = Math.max(onPhone, Math.floor(useContentBox(true).width / least))
+  return Math.max(1, Math.round(columns / Math.max(1, fontScale)))
+}

@@ -1,10 +1,16 @@
 import { DESIGN_WORDS, formatQuantity } from '@saoek/domain'
 import type { en } from './en'
 
-function costRange(min: string, max: string): string {
+function roughly(baht: string): [figure: string, unit: string] {
+  const amount = Number(baht)
   const [size, unit] =
-    Number(max) >= 1e6 ? [1e6, 'ล้าน'] : Number(max) >= 1e5 ? [1e5, 'แสน'] : [1e4, 'หมื่น']
-  return `${formatQuantity(Number(min) / size, 1)} – ${formatQuantity(Number(max) / size, 1)} ${unit}บาท`
+    amount >= 995_000 ? [1e6, 'ล้าน'] : amount >= 99_500 ? [1e5, 'แสน'] : [1e4, 'หมื่น']
+  return [formatQuantity(amount / size, 1), unit]
+}
+
+function costRange(min: string, max: string): string {
+  const [[low, lowUnit], [high, unit]] = [roughly(min), roughly(max)]
+  return lowUnit === unit ? `฿${low} – ${high} ${unit}` : `฿${low} ${lowUnit} – ${high} ${unit}`
 }
 
 export const th: typeof en = {

@@ -16,7 +16,7 @@ function PlanCard({ plan }: { plan: BudgetPlan }): ReactNode {
   const { jobTypes, tiers, squareMetres } = useWords('common')
   const { navigate } = useStack()
   const { id, jobType, areaM2, tier } = plan
-  const unsynced = useUnsent().plans.some((change) => change.plan.id === id)
+  const unsynced = useUnsent().plans.find((change) => change.plan.id === id)
   return (
     <RecordCard
       leading={<IconSquare name="calculator-outline" size={44} />}
@@ -26,6 +26,7 @@ function PlanCard({ plan }: { plan: BudgetPlan }): ReactNode {
           ? `${jobTypes[jobType]} · ${formatQuantity(areaM2)} ${squareMetres} · ${tiers[tier]}`
           : words.lineCount(plan.lines.length),
         formatMoment(plan.updatedAt, useLanguage()),
+        unsynced?.refusal,
       ]}
       tag={unsynced ? { label: words.unsynced, tone: 'amber' } : undefined}
       onPress={() => navigate('BudgetPlan', { id })}

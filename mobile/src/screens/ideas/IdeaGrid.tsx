@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { Column, Row } from '../../components/Layout'
 import { Bone, Skeleton } from '../../components/Skeleton'
-import { useContentBox } from '../../theme'
+import { useColumns } from '../../theme'
 
 interface IdeaGrid {
   wide: true
@@ -31,6 +31,6 @@ export function IdeaCardsSkeleton({ columns, rows }: { columns: number; rows: nu
 
 /** What a `ListPage` of idea cards takes. */
 export function useIdeaGrid(): IdeaGrid {
-  const columns = Math.max(2, Math.floor(useContentBox(true).width / 230))
+  const columns = useColumns(230, 2)
   return { wide: true, columns, skeleton: <IdeaCardsSkeleton columns={columns} rows={3} /> }
 }

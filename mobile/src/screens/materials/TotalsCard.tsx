@@ -54,7 +54,7 @@ export function TotalsCard({
           {formatPrice(priced.totalTHB)}
         </Text>
       </View>
-      <Row gap="xs" role="radiogroup" style={styles.tiers}>
+      <Row wrap gap="xs" role="radiogroup" style={styles.tiers}>
         {Tier.options.map((tier) => {
           const isChosen = tier === priced.tier
           return (

@@ -1,6 +1,5 @@
 import type { Product } from '@saoek/domain'
 import { useState, type ReactElement, type ReactNode } from 'react'
-import { useWindowDimensions } from 'react-native'
 import { Column, Row } from '../../components/Layout'
 import { ListPage } from '../../components/ListPage'
 import { Notice } from '../../components/Notice'
@@ -8,7 +7,7 @@ import { Bone, Skeleton } from '../../components/Skeleton'
 import { useProducts, type ProductFilters } from '../../hooks/products'
 import { useWords } from '../../i18n'
 import { useShop } from '../../store/shop'
-import { useContentBox } from '../../theme'
+import { useColumns } from '../../theme'
 import { CartButton } from './CartButton'
 import { CompareTray } from './CompareTray'
 import { FilterSheet } from './FilterSheet'
@@ -50,7 +49,7 @@ export function ProductGrid({ title, scope, lead }: ProductGridProps): ReactNode
   const query = useProducts(filters, isFiltering || !!(filters.q || filters.category))
   const page = query.data?.pages[0]
   const hasTicked = useShop(({ ticked }) => ticked.length > 0)
-  const room = useContentBox(true).width / useWindowDimensions().fontScale
+  const columns = useColumns(190, 2)
   const isNarrowed = filters.filter.length > 0 || filters.category !== scope.category
   const reset = (): void => setChosen({})
   const filtering = {
@@ -87,7 +86,7 @@ export function ProductGrid({ title, scope, lead }: ProductGridProps): ReactNode
         compact={!lead}
         actions={<CartButton />}
         query={query}
-        columns={room < 250 ? 1 : Math.max(2, Math.floor(room / 190))}
+        columns={columns}
         resetKey={lead ? scopeKey : JSON.stringify(filters)}
         renderItem={drawCard}
         skeleton={GRID_SKELETON}

@@ -9,7 +9,7 @@ import { Text } from '../../components/Text'
 import { useShelves } from '../../hooks/products'
 import { useLanguage, useWords } from '../../i18n'
 import { useStack } from '../../navigation/hooks'
-import { radius, space, useContentBox } from '../../theme'
+import { radius, space, useColumns, useContentBox } from '../../theme'
 
 export function ShelfTiles({ kind }: { kind: ProductKind }): ReactNode {
   const words = useWords('shop')
@@ -19,7 +19,7 @@ export function ShelfTiles({ kind }: { kind: ProductKind }): ReactNode {
   const [isWhole, setWhole] = useState(false)
   const shelves = useShelves().data?.filter((shelf) => shelf.kind === kind) ?? []
   const span = useContentBox(true).width + space.sm
-  const columns = Math.max(4, Math.floor(span / 105))
+  const columns = useColumns(105, 4)
   const width = Math.floor(span / columns) - space.sm
   if (shelves.length === 0) return null
   const toggle = { label: isWhole ? words.fewer : seeAll, onPress: () => setWhole(!isWhole) }

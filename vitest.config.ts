@@ -8,6 +8,7 @@ export default defineConfig({
     include: ['{domain,server,content,dev}/{src,test}/**/*.test.ts'],
     // Each worker's server opens a pool, and PostgreSQL allows 100 connections unless told.
     maxWorkers: Math.min(availableParallelism(), 5),
+    globalSetup: 'dev/src/testRun.ts',
     testTimeout: 90_000,
     hookTimeout: 180_000,
     expect: { poll: { timeout: 30_000 } },

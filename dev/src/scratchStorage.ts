@@ -12,18 +12,26 @@ export interface ScratchStorage {
   remove(): Promise<void>
 }
 
-// Creating an embedded database takes seconds, and copying an empty one a moment.
-const EMPTY_DATABASE = join(REPOSITORY, 'node_modules/.cache/saoek-empty-database')
+/** An embedded database to copy, since making one takes seconds. It is made on first use. */
+export interface Template {
+  folder: string
+  make(dataDir: string): Promise<void>
+}
 
-async function copyEmptyDatabase(dataDir: string): Promise<void> {
-  if (!existsSync(EMPTY_DATABASE)) {
-    const draft = `${EMPTY_DATABASE}-${randomUUID()}`
+const EMPTY: Template = {
+  folder: join(REPOSITORY, 'node_modules/.cache/saoek-empty-database'),
+  make: async (dataDir) => (await startEmbeddedDb(dataDir)).stop(),
+}
+
+async function copyTemplate({ folder, make }: Template, dataDir: string): Promise<void> {
+  if (!existsSync(folder)) {
+    const draft = `${folder}-${randomUUID()}`
     await mkdir(draft, { recursive: true })
-    await (await startEmbeddedDb(draft)).stop()
+    await make(draft)
     // Another process may have got there first.
-    await rename(draft, EMPTY_DATABASE).catch(() => rm(draft, { recursive: true }))
+    await rename(draft, folder).catch(() => rm(draft, { recursive: true }))
   }
-  await cp(EMPTY_DATABASE, dataDir, { recursive: true })
+  await cp(folder, dataDir, { recursive: true })
 }
 
 async function administer(serverUrl: string, sql: string): Promise<void> {
@@ -32,15 +40,16 @@ async function administer(serverUrl: string, sql: string): Promise<void> {
   await client.query(sql).finally(() => client.end())
 }
 
-/** An empty folder and database: a new one on the server at `serverUrl`, or else embedded. */
+/** A new folder and database: on the server at `serverUrl`, or else embedded. */
 export async function createScratchStorage(
   serverUrl = process.env.DATABASE_URL,
+  template = EMPTY,
 ): Promise<ScratchStorage> {
   const DATA_DIR = await mkdtemp(join(tmpdir(), 'saoek-data-'))
   const name = `saoek_${randomUUID().replaceAll('-', '')}`
   if (serverUrl)
     await administer(serverUrl, `CREATE DATABASE ${name} ENCODING UTF8 TEMPLATE template0`)
-  else await copyEmptyDatabase(DATA_DIR)
+  else await copyTemplate(template, DATA_DIR)
   const DATABASE_URL = serverUrl ? Object.assign(new URL(serverUrl), { pathname: name }).href : ''
   return {
     variables: { DATA_DIR, DATABASE_URL },

@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto'
+import { join } from 'node:path'
 import { Role, type Endpoint } from '@saoek/domain'
 import { readSettings, type Variables } from '@saoek/server/config/settings'
 import type { Backend } from '@saoek/server/lib/backend'
 import type { Database } from '@saoek/server/lib/db'
 import { createLog } from '@saoek/server/lib/log'
 import { grantRole } from '@saoek/server/models/accounts'
-import { openBackend, startServer } from '@saoek/server/server'
+import { closeBackend, openBackend, startServer } from '@saoek/server/server'
 import { io, type Socket } from 'socket.io-client'
 import { Client, signInAt, type Person } from './client'
-import { createScratchStorage } from './scratchStorage'
+import { createScratchStorage, type Template } from './scratchStorage'
 import { startStandIns, type StandIns } from './standIns'
 
 export interface TestServer {
@@ -25,6 +26,7 @@ export interface TestServer {
   stop(): Promise<void>
 }
 
+const PUBLIC_ORIGIN = 'http://localhost'
 const ERROR_LEVEL = '"level":50'
 
 export async function signInAs(db: Database, origin: string, who = 'homeowner'): Promise<Person> {
@@ -34,13 +36,23 @@ export async function signInAs(db: Database, origin: string, who = 'homeowner'):
   return signInAt(origin, email)
 }
 
+/** A shop as it is after its first start, shared by the files of one test run. */
+function openedShop(): Template | undefined {
+  const { TEST_RUN_DIR } = process.env
+  const make = async (DATA_DIR: string): Promise<void> => {
+    const settings = readSettings({ DATA_DIR, PUBLIC_ORIGIN, GOOGLE_CLIENT_IDS: 'unused' })
+    await closeBackend(await openBackend(settings, createLog('silent')))
+  }
+  return TEST_RUN_DIR ? { folder: join(TEST_RUN_DIR, 'shop'), make } : undefined
+}
+
 /** The real server in this process, on a free port and an empty database. */
 export async function startTestServer(variables: Variables = {}): Promise<TestServer> {
-  const storage = await createScratchStorage()
+  const storage = await createScratchStorage(undefined, openedShop())
   const standIns = await startStandIns(storage.variables.DATA_DIR)
   const settings = readSettings({
     PORT: '0',
-    PUBLIC_ORIGIN: 'http://localhost',
+    PUBLIC_ORIGIN,
     RATE_LIMITS: 'off',
     ...storage.variables,
     ...standIns.variables,

@@ -31,7 +31,8 @@ export const en = {
   },
   notifications: {
     title: 'Notifications',
-    unread: (count: number): string => (count ? `${count} unread` : 'Nothing unread'),
+    unread: (count: number): string => `${count} unread`,
+    caption: 'Orders, chats, loans and projects',
     unreadMark: 'Unread',
     markAll: 'Mark all as read',
     emptyTitle: 'No notifications yet',

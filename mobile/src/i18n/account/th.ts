@@ -32,7 +32,8 @@ export const th: typeof en = {
   },
   notifications: {
     title: 'การแจ้งเตือน',
-    unread: (count) => (count ? `ยังไม่ได้อ่าน ${count} รายการ` : 'อ่านครบแล้ว'),
+    unread: (count) => `ยังไม่ได้อ่าน ${count} รายการ`,
+    caption: 'คำสั่งซื้อ แชต สินเชื่อ และโครงการ',
     unreadMark: 'ยังไม่ได้อ่าน',
     markAll: 'ทำเครื่องหมายว่าอ่านแล้วทั้งหมด',
     emptyTitle: 'ยังไม่มีการแจ้งเตือน',

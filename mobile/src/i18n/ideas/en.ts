@@ -8,6 +8,7 @@ function roughly(baht: string): string {
 export const en = {
   ...DESIGN_WORDS.en,
   title: 'Ideas',
+  caption: 'Houses, rooms and gardens',
   search: 'Search ideas',
   searchExample: 'Try “3 bedroom single storey”',
   count: (count: number): string => (count === 1 ? '1 idea' : `${formatQuantity(count)} ideas`),

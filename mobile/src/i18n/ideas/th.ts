@@ -16,6 +16,7 @@ function costRange(min: string, max: string): string {
 export const th: typeof en = {
   ...DESIGN_WORDS.th,
   title: 'ไอเดีย',
+  caption: 'แบบบ้าน ห้อง และสวน',
   search: 'ค้นหาไอเดีย',
   searchExample: 'ลอง “บ้านชั้นเดียว 3 ห้องนอน”',
   count: (count) => `${formatQuantity(count)} แบบ`,

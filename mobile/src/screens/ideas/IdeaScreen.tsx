@@ -12,7 +12,7 @@ import { Column, Row } from '../../components/Layout'
 import { Page } from '../../components/Page'
 import { RoundButton } from '../../components/RoundButton'
 import { Section } from '../../components/Section'
-import { Bone, DetailSkeleton } from '../../components/Skeleton'
+import { DetailSkeleton } from '../../components/Skeleton'
 import { Tag } from '../../components/Tag'
 import { Text } from '../../components/Text'
 import { useIdea, useSimilarIdeas } from '../../hooks/ideas'
@@ -135,12 +135,7 @@ export function IdeaScreen({ route, navigation }: RouteProps<'Idea'>): ReactNode
       {known && <Cover idea={known} />}
       <Fetched
         query={{ data: whole, error, refetch }}
-        skeleton={
-          <>
-            {!known && <Bone aspectRatio={4 / 3} />}
-            <DetailSkeleton />
-          </>
-        }
+        skeleton={<DetailSkeleton pictureRatio={known ? undefined : 4 / 3} />}
       >
         {(idea) => (
           <AfterFirstPaint>

@@ -25,7 +25,7 @@ const Library = memo(function Library({ filters }: { filters: IdeaFilters }): Re
     <ListPage
       {...useIdeaGrid()}
       title={words.title}
-      caption={total === undefined ? ' ' : words.count(total)}
+      caption={total === undefined ? words.caption : words.count(total)}
       captionIcon="bulb-outline"
       actions={
         <RoundButton

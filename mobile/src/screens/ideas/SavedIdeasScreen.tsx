@@ -58,7 +58,7 @@ export function SavedIdeasScreen(): ReactNode {
               <Chip
                 radio
                 label={all}
-                count={savedIds.length}
+                count={savedIds.length || undefined}
                 chosen={!board}
                 onPress={() => setBoardId(undefined)}
               />

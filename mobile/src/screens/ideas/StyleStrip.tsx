@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Photo } from '../../components/Photo'
 import { Rail } from '../../components/Rail'
+import { Bone } from '../../components/Skeleton'
 import { Tap } from '../../components/Tap'
 import { Text } from '../../components/Text'
 import { useIdeaShelves } from '../../hooks/ideas'
@@ -12,6 +13,7 @@ import { narrowIdeas, useIdeaSearch } from '../../store/ideaSearch'
 import { makeStyles, radius } from '../../theme'
 
 const SIDE = 76
+const HEIGHT = 56
 
 const StyleTile = memo(function StyleTile({
   style,
@@ -31,7 +33,11 @@ const StyleTile = memo(function StyleTile({
       style={styles.tile}
     >
       <View style={[styles.ring, chosen && styles.chosen]}>
-        <Photo picture={cover} width={SIDE} style={styles.cover} />
+        {cover ? (
+          <Photo picture={cover} width={SIDE} style={styles.cover} />
+        ) : (
+          <Bone width={SIDE} height={HEIGHT} />
+        )}
       </View>
       <Text variant="tag" color={chosen ? 'green' : 'second'}>
         {words.styles[style]}
@@ -60,5 +66,5 @@ const useStyles = makeStyles(({ colors }) => ({
   tile: { alignItems: 'center' },
   ring: { padding: 2, borderWidth: 2, borderColor: 'transparent', borderRadius: radius.card },
   chosen: { borderColor: colors.green },
-  cover: { width: SIDE, height: 56, borderRadius: radius.tile },
+  cover: { width: SIDE, height: HEIGHT, borderRadius: radius.tile },
 }))

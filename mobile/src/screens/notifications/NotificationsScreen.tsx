@@ -14,7 +14,7 @@ export function NotificationsScreen(): ReactNode {
   return (
     <ListPage
       title={words.title}
-      caption={words.unread(unread)}
+      caption={unread ? words.unread(unread) : words.caption}
       captionIcon="notifications-outline"
       actions={
         <RoundButton

@@ -65,7 +65,7 @@ export function CatalogueScreen(): ReactNode {
   return (
     <ListPage
       title={words.title}
-      caption={count(groupDigits(query.data?.pages[0].total ?? 0))}
+      caption={count(groupDigits(query.data?.pages[0].total ?? '…'))}
       captionIcon="cube-outline"
       actions={
         <RoundButton

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react'
 import { isRefusal } from '../../api/failure'
 import { AfterFirstPaint } from '../../components/AfterFirstPaint'
 import { Fetched } from '../../components/Fetched'
+import { DetailSkeleton } from '../../components/Skeleton'
 import { Gallery } from '../../components/Gallery'
 import { Column, Row } from '../../components/Layout'
 import { Menu, MenuRow } from '../../components/Menu'
@@ -150,7 +151,7 @@ export function ProductScreen({ route }: RouteProps<'Product'>): ReactNode {
       actions={actions}
       footer={shown && <BuyBar product={shown} />}
     >
-      <Fetched query={query}>
+      <Fetched query={query} skeleton={<DetailSkeleton pictureRatio={1.15} />}>
         {(product) => (
           <>
             <Summary product={product} />

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native'
 import { Row } from '../../components/Layout'
 import { Photo } from '../../components/Photo'
 import { Section } from '../../components/Section'
+import { Bone } from '../../components/Skeleton'
 import { Tap } from '../../components/Tap'
 import { Text } from '../../components/Text'
 import { useShelves } from '../../hooks/products'
@@ -11,21 +12,28 @@ import { useLanguage, useWords } from '../../i18n'
 import { useStack } from '../../navigation/hooks'
 import { radius, space, useColumns, useContentBox } from '../../theme'
 
+const LABEL_HEIGHT = 22
+
 export function ShelfTiles({ kind }: { kind: ProductKind }): ReactNode {
   const words = useWords('shop')
   const { seeAll } = useWords('common')
   const language = useLanguage()
   const stack = useStack()
   const [isWhole, setWhole] = useState(false)
-  const shelves = useShelves().data?.filter((shelf) => shelf.kind === kind) ?? []
+  const { data, isLoading } = useShelves()
+  const shelves = data?.filter((shelf) => shelf.kind === kind) ?? []
   const span = useContentBox(true).width + space.sm
   const columns = useColumns(105, 4)
   const width = Math.floor(span / columns) - space.sm
-  if (shelves.length === 0) return null
+  if (shelves.length === 0 && !isLoading) return null
   const toggle = { label: isWhole ? words.fewer : seeAll, onPress: () => setWhole(!isWhole) }
   return (
     <Section title={words.categories} action={shelves.length > 2 * columns ? toggle : undefined}>
       <Row top wrap>
+        {isLoading &&
+          Array.from({ length: 2 * columns }, (_, place) => (
+            <Bone key={place} width={width} height={width + LABEL_HEIGHT} />
+          ))}
         {shelves.slice(0, isWhole ? undefined : 2 * columns).map(({ category, picture }) => (
           <Tap
             key={category}

@@ -9,7 +9,7 @@ import { buildingScene, gardenScene } from './views/outside'
 const EFFORT: Record<PictureView, Pick<SceneData, 'width' | 'samples' | 'bounces'>> = {
   street: { width: 1200, samples: 6, bounces: 3 },
   eye_level: { width: 1200, samples: 6, bounces: 5 },
-  dusk: { width: 1200, samples: 4, bounces: 2 },
+  dusk: { width: 960, samples: 4, bounces: 2 },
   cutaway: { width: 1080, samples: 5, bounces: 3 },
 }
 

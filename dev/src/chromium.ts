@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs'
 import { delimiter, join } from 'node:path'
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome']
+// The shell comes first: it draws no browser window for each context.
+const NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome']
 
 /** Playwright's launch options for the Chromium in CHROMIUM_PATH, or else on PATH. */
 export function chromiumOptions(): { executablePath: string; args: string[] } {

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react'
-import { Pressable, View } from 'react-native'
+import { Pressable, useWindowDimensions, View } from 'react-native'
 import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel'
 import { useWords } from '../i18n'
 import { makeStyles, radius, space, useContentBox } from '../theme'
@@ -12,6 +12,9 @@ interface GalleryProps {
   aspectRatio?: number
 }
 
+// At a desk the name and price must still show below it. A phone always gets its full width.
+const LEAST_HEIGHT_CAP = 400
+
 /** Leaves upright drags to the page. */
 function sidewaysOnly(gesture: CarouselPanGesture): void {
   gesture.activeOffsetX([-10, 10])
@@ -22,7 +25,8 @@ function sidewaysOnly(gesture: CarouselPanGesture): void {
 export function Gallery({ pictures, aspectRatio = 4 / 3 }: GalleryProps): ReactNode {
   const styles = useStyles()
   const { photos } = useWords('common')
-  const { width } = useContentBox()
+  const tallest = Math.max(useWindowDimensions().height * 0.55, LEAST_HEIGHT_CAP)
+  const width = Math.min(useContentBox().width, Math.round(tallest * aspectRatio))
   const size = { width, height: Math.round(width / aspectRatio) }
   const [shown, setShown] = useState(0)
   const [viewing, setViewing] = useState(false)
@@ -74,7 +78,12 @@ export function Gallery({ pictures, aspectRatio = 4 / 3 }: GalleryProps): ReactN
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  frame: { borderRadius: radius.card, overflow: 'hidden', backgroundColor: colors.inset },
+  frame: {
+    alignSelf: 'center',
+    borderRadius: radius.card,
+    overflow: 'hidden',
+    backgroundColor: colors.inset,
+  },
   dots: {
     position: 'absolute',
     bottom: space.md,

@@ -5,4 +5,5 @@ import { frameArea } from './frame'
 import { homeownerArea } from './homeowner'
 
 // Areas are prepared in this order, and the catalogue measures the ideas that come before it.
-export const AREAS: Area[] = [checkoutArea, frameArea, homeownerArea, catalogueArea]
+// Routes are tried in this order too, so the most called come first.
+export const AREAS: Area[] = [homeownerArea, catalogueArea, checkoutArea, frameArea]

@@ -1,5 +1,5 @@
 import { comparisonRows, type ComparisonRow, type Product } from '@saoek/domain'
-import { useState, type ReactNode } from 'react'
+import { memo, useDeferredValue, useState, type ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import { Card } from '../../components/Card'
 import { Icon } from '../../components/Icon'
@@ -102,6 +102,23 @@ function TableRow({ row, products }: RowProps): ReactNode {
   )
 }
 
+const TableRows = memo(function TableRows({
+  products,
+  leadingRows,
+  onlyDifferences,
+}: ComparisonTableProps & { onlyDifferences: boolean }): ReactNode {
+  const rows = comparisonRows(products, useLanguage()).filter(
+    ({ differs }) => differs || !onlyDifferences,
+  )
+  return (
+    <Card flush>
+      {[...leadingRows, ...rows].map((row) => (
+        <TableRow key={row.key} row={row} products={products} />
+      ))}
+    </Card>
+  )
+})
+
 export function ComparisonTable({
   products,
   leadingRows,
@@ -114,9 +131,7 @@ export function ComparisonTable({
   const open = useOpenProduct()
   const sides = { paddingHorizontal: useContentBox().margin }
   const [onlyDifferences, setOnlyDifferences] = useState(false)
-  const rows = comparisonRows(products, useLanguage()).filter(
-    ({ differs }) => differs || !onlyDifferences,
-  )
+  const narrowed = useDeferredValue(onlyDifferences)
   return (
     <>
       <View style={[styles.columns, styles.heads, sides]} testID="compare-heads">
@@ -143,11 +158,7 @@ export function ComparisonTable({
       <ScrollView tabIndex={0} contentContainerStyle={[styles.scroll, sides]}>
         {children}
         <Toggle label={words.differences} value={onlyDifferences} onChange={setOnlyDifferences} />
-        <Card flush>
-          {[...leadingRows, ...rows].map((row) => (
-            <TableRow key={row.key} row={row} products={products} />
-          ))}
-        </Card>
+        <TableRows products={products} leadingRows={leadingRows} onlyDifferences={narrowed} />
       </ScrollView>
     </>
   )

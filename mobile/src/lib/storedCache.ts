@@ -30,7 +30,7 @@ function worth(query: StoredQuery): number {
 }
 
 /** The cache as JSON, less the oldest answers that do not fit. */
-export function serializeWithinLimit({ timestamp, buster, clientState }: PersistedClient): string {
+function serializeWithinLimit({ timestamp, buster, clientState }: PersistedClient): string {
   let room = MOST_BYTES
   const kept: string[] = []
   for (const query of [...clientState.queries].sort((a, b) => worth(b) - worth(a))) {
@@ -43,11 +43,21 @@ export function serializeWithinLimit({ timestamp, buster, clientState }: Persist
   return `{${head},"clientState":{"mutations":[],"queries":[${kept.join(',')}]}}`
 }
 
+const nextTurn = (): Promise<void> => new Promise((resume) => setTimeout(resume))
+
+/** Drawing a new page, serializing it and writing it would together stall a scroll. */
+async function serializeInOwnTurn(client: PersistedClient): Promise<string> {
+  await nextTurn()
+  const text = serializeWithinLimit(client)
+  await nextTurn()
+  return text
+}
+
 export const storedCache: Omit<PersistQueryClientOptions, 'queryClient'> = {
   persister: createAsyncStoragePersister({
     storage: AsyncStorage,
     key: 'saoek.cache',
-    serialize: serializeWithinLimit,
+    serialize: serializeInOwnTurn,
   }),
   maxAge: CACHE_LIFE_MS,
   // Another release's answers may have another shape.

@@ -78,7 +78,7 @@ export const en = {
   sides: (width: string, depth: string): string => `${width} × ${depth} m`,
   squareWah: (wah: string): string => `${wah} sq wah`,
   houseCostBasis: (m2: string): string =>
-    `Costed on ${m2} m²: the indoor area, plus half of the carport, terraces and undercroft. Land and furniture are left out.`,
+    `Costed on ${m2} m²: the indoor area, plus half of the carport, terraces and undercroft. Land and furniture are left out, as is any garden, pool or fence in the pictures.`,
   spaceCostBasis: (m2: string): string =>
     `Costed on ${m2} m² at renovation rates, with outdoor area counted by half. Furniture is left out.`,
   plotBasis: (setback: number): string =>

@@ -1,3 +1,4 @@
+import type { Person } from '../client'
 import { testCard } from '../shopping'
 import { made, on, photoOf, type Examples, type Scene } from './scene'
 import { orderThatIs } from './shopping'
@@ -35,7 +36,7 @@ async function paidDesign(scene: Scene): Promise<string> {
   return id
 }
 
-async function application({ owner }: Scene): Promise<object> {
+export async function loanApplication(owner: Person): Promise<object> {
   const docIds = [await photoOf(owner), await photoOf(owner)]
   return {
     purpose: 'build',
@@ -48,7 +49,7 @@ async function application({ owner }: Scene): Promise<object> {
 }
 
 const loan = async (scene: Scene): Promise<string> =>
-  made(scene.owner.post('/loans', await application(scene)))
+  made(scene.owner.post('/loans', await loanApplication(scene.owner)))
 const MORE_INFO = { status: 'more_info_needed', staffNote: 'A newer payslip' }
 
 async function affordableReward(scene: Scene): Promise<object> {
@@ -85,7 +86,7 @@ export const PLANNING_EXAMPLES: Examples = {
   'POST /ops/jobs/:id/milestones': on(job, MILESTONE),
   'PATCH /ops/milestones/:id': on(milestone, { status: 'done' }),
   'DELETE /ops/milestones/:id': on(milestone),
-  'POST /loans': async (scene) => ({ body: await application(scene) }),
+  'POST /loans': async (scene) => ({ body: await loanApplication(scene.owner) }),
   'GET /loans/:id': on(loan),
   'POST /ops/loans/:id/status': on(loan, MORE_INFO),
   'POST /loans/:id/documents': async (scene) => ({

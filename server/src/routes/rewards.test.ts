@@ -3,6 +3,7 @@ import { createReward, listRedemptions } from '@saoek/domain'
 import { beforeAll, expect, it } from 'vitest'
 import { statusesOf } from '../../test/planning'
 import { serverForTests } from '../../test/server'
+import { balanceOf } from '../../test/shop'
 
 const server = serverForTests()
 let ops, productId
@@ -33,7 +34,6 @@ const offer = (costPoints, stock) =>
   ops.call(createReward, { body: { nameEn: 'Tap', nameTh: 'ก๊อก', costPoints, stock } })
 const redeem = (person, { id }, key = crypto.randomUUID()) =>
   person.post('/points/redeem', { rewardId: id }, { 'Idempotency-Key': key })
-const balanceOf = async (person) => (await person.get('/me')).body.pointsBalance
 
 it('ignores a second tap, and lets ops hand the reward over', async () => {
   const [holder, reward] = [await holderOf(100), await offer(40, 5)]

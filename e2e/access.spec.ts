@@ -26,7 +26,7 @@ test('the tour stops at every screen', () => {
 
 for (const stop of STOPS) {
   test(`${stop.name} is usable by all, in light and dark`, async ({ visit }) => {
-    const page = await visit(stop, 'filled', { locale: STOPS.indexOf(stop) % 2 ? 'th' : 'en' })
+    const { page } = await visit(stop, 'filled', STOPS.indexOf(stop) % 2 ? 'th' : 'en')
     const light = await new AxeBuilder({ page }).setLegacyMode().analyze()
     await page.emulateMedia({ colorScheme: 'dark' })
     const dark = await new AxeBuilder({ page })

@@ -3,6 +3,7 @@ import { Image, type ImageStyle } from 'expo-image'
 import { memo, type ReactNode } from 'react'
 import { PixelRatio, View, type StyleProp } from 'react-native'
 import { ORIGIN } from '../lib/origin'
+import { usePhotoBlur } from '../lib/photoBlur'
 import { usePhotoSource } from '../lib/photoCache'
 import { makeStyles } from '../theme'
 import { Icon } from './Icon'
@@ -38,6 +39,7 @@ export const Photo = memo(function Photo({
     ORIGIN + pictureAt(url, pixels),
     isPrivate ? pictureAt(id, pixels) : undefined,
   )
+  const { style: blurStyle, ...blur } = usePhotoBlur(picture?.thumbhash, fit)
   if (!picture)
     return (
       <View style={[styles.ground, styles.missing, style]}>
@@ -47,13 +49,13 @@ export const Photo = memo(function Photo({
   return (
     <Image
       source={source}
-      placeholder={picture.thumbhash ? { thumbhash: picture.thumbhash } : undefined}
-      placeholderContentFit={fit}
+      {...blur}
       contentFit={fit}
       recyclingKey={id ?? url}
       cachePolicy="memory-disk"
+      draggable={false}
       accessibilityLabel={label}
-      style={[fit === 'cover' && styles.ground, style]}
+      style={[fit === 'cover' && styles.ground, blurStyle, style]}
     />
   )
 })

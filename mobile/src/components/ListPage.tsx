@@ -1,10 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native'
-import {
-  AnimatedFlashList,
-  type FlashList,
-  type FlashListRef,
-  type ListRenderItem,
-} from '@shopify/flash-list'
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list'
 import {
   useCallback,
   useEffect,
@@ -21,6 +16,7 @@ import { useOnline } from '../lib/connection'
 import { makeStyles, space, useContentBox, useTheme } from '../theme'
 import { Fetched } from './Fetched'
 import { Column } from './Layout'
+import { LongList } from './LongList'
 import { LargeTitle, PageFrame, useEndRoom, type FrameProps } from './PageFrame'
 import { RowsSkeleton } from './Skeleton'
 import { usePageScroll } from './usePageScroll'
@@ -41,12 +37,7 @@ interface ListPageProps<T> extends FrameProps {
   resetKey?: string
 }
 
-const List = AnimatedFlashList as unknown as typeof FlashList
-
 const HALF_GAP = space.md / 2
-
-/** For every long list. Rows are drawn a third of a screen ahead, and never pinned in place. */
-export const LIST_TUNING = { drawDistance: 250, maintainVisibleContentPosition: { disabled: true } }
 
 const keyOf = (item: { id: string }): string => item.id
 
@@ -112,14 +103,13 @@ export function ListPage<T extends { id: string }>(props: ListPageProps<T>): Rea
         </Animated.View>
       )}
       <View style={[styles.list, !!pinned && !topHeight && styles.unmeasured]}>
-        <List
+        <LongList
           {...scrollProps}
           ref={list}
           data={items}
           numColumns={columns}
           keyExtractor={keyOf}
           renderItem={drawCell}
-          {...LIST_TUNING}
           onEndReachedThreshold={1.5}
           onEndReached={() =>
             query.hasNextPage && !query.isFetchingNextPage && void query.fetchNextPage()

@@ -20,7 +20,8 @@ export const queryClient = new QueryClient({
       staleTime: 30_000,
       gcTime: CACHE_LIFE_MS,
       // By default only fields that have been read are watched, and a page reads its query late.
-      notifyOnChangeProps: 'all',
+      // The others follow from these, except `isStale`, which would redraw idle screens.
+      notifyOnChangeProps: ['data', 'error', 'status', 'fetchStatus', 'isPlaceholderData'],
       retry: (failures, error) => failures < 1 && !isRefusal(error),
     },
     // A write made offline fails at once, and is not sent by surprise later.

@@ -1,4 +1,3 @@
-import { AnimatedFlashList } from '@shopify/flash-list'
 import {
   amountToPay,
   basketTotals,
@@ -8,13 +7,13 @@ import {
   type BasketTotals,
   type CartLine,
 } from '@saoek/domain'
-import { useState, type ReactElement, type ReactNode } from 'react'
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Banner } from '../../components/Banner'
 import { Button } from '../../components/Button'
 import { Fetched } from '../../components/Fetched'
 import { Column, Row } from '../../components/Layout'
-import { LIST_TUNING } from '../../components/ListPage'
+import { LongList } from '../../components/LongList'
 import { LargeTitle, PageFrame, useEndRoom } from '../../components/PageFrame'
 import { Section } from '../../components/Section'
 import { RowsSkeleton } from '../../components/Skeleton'
@@ -94,6 +93,15 @@ function CartFooter({ cart, totals }: { cart: CartView; totals: BasketTotals }):
   )
 }
 
+/** A changed line is drawn first, and the sums over all lines follow it. */
+function useTotals(cart: CartView | undefined): BasketTotals {
+  const { items = [], deliveryRule } = useDeferredValue(cart) ?? cart ?? {}
+  return basketTotals(
+    items.filter((line) => line.active),
+    deliveryRule,
+  )
+}
+
 export function CartScreen(): ReactNode {
   const words = useWords('cart')
   const query = useCart()
@@ -105,10 +113,7 @@ export function CartScreen(): ReactNode {
 
   const cart = query.data
   const { items = [], saved = [] } = cart ?? {}
-  const totals = basketTotals(
-    items.filter((line) => line.active),
-    cart?.deliveryRule,
-  )
+  const totals = useTotals(cart)
   const filled = items.length > 0
   const weight =
     totals.weightKg >= 1 ? ` · ${words.weight(formatQuantity(totals.weightKg, 0))}` : ''
@@ -145,13 +150,12 @@ export function CartScreen(): ReactNode {
       scrolled={scrolled}
       footer={cart && filled && <CartFooter cart={cart} totals={totals} />}
     >
-      <AnimatedFlashList
+      <LongList
         {...scrollProps}
         data={saved.length > 0 ? [...items, saved.length, ...saved] : items}
         keyExtractor={keyOf}
         getItemType={typeOf}
         renderItem={drawEntry}
-        {...LIST_TUNING}
         contentContainerStyle={room}
         ListHeaderComponent={header}
       />

@@ -33,7 +33,7 @@ export const IdeaCard = memo(function IdeaCard({ idea, children }: IdeaCardProps
             {title}
           </Text>
           <Text variant="caption" color="second" numberOfLines={1}>
-            {area ? `${words.styles[style]} · ${area}` : words.styles[style]}
+            {area ? `${area} · ${words.styles[style]}` : words.styles[style]}
           </Text>
           <Text variant="caption" color="second" numberOfLines={1}>
             {bedrooms ? words.roomCounts(bedrooms, bathrooms ?? 0) : words.categories[category]}

@@ -3,7 +3,6 @@ import { memo, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Photo } from '../../components/Photo'
 import { Rail } from '../../components/Rail'
-import { Bone } from '../../components/Skeleton'
 import { Tap } from '../../components/Tap'
 import { Text } from '../../components/Text'
 import { useIdeaShelves } from '../../hooks/ideas'
@@ -33,11 +32,7 @@ const StyleTile = memo(function StyleTile({
       style={styles.tile}
     >
       <View style={[styles.ring, chosen && styles.chosen]}>
-        {cover ? (
-          <Photo picture={cover} width={SIDE} style={styles.cover} />
-        ) : (
-          <Bone width={SIDE} height={HEIGHT} />
-        )}
+        <Photo picture={cover} width={SIDE} style={styles.cover} />
       </View>
       <Text variant="tag" color={chosen ? 'green' : 'second'}>
         {words.styles[style]}

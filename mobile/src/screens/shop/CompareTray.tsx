@@ -51,6 +51,9 @@ export function CompareTray(): ReactNode {
 
 const useStyles = makeStyles(({ colors, shadows }) => ({
   tray: {
+    width: '100%',
+    maxWidth: 520,
+    alignSelf: 'center',
     padding: space.sm,
     borderRadius: radius.capsule,
     backgroundColor: colors.hero,

@@ -87,6 +87,20 @@ export default defineConfig([
       ],
     },
   },
+  {
+    files: ['mobile/src/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'Program[body.0.directive!="use no memo"] ImportSpecifier[imported.name=/^use(FormState|Watch|FieldArray)$/]',
+          message:
+            "A form changes these objects in place, which React Compiler cannot see. Begin the file with 'use no memo'.",
+        },
+      ],
+    },
+  },
   { files: ['**/*.web.{ts,tsx}'], rules: { 'no-restricted-globals': 'off' } },
   {
     files: ['{domain,server,mobile,content}/src/**'],

@@ -38,6 +38,7 @@ const config: ExpoConfig = {
     })),
   },
   web: { favicon: './assets/favicon.png', output: 'single', themeColor: FOREST },
+  experiments: { reactCompiler: true },
   plugins: [
     'expo-font',
     'expo-secure-store',

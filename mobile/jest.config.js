@@ -1,6 +1,13 @@
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/nativeModules.ts'],
+  // The tests run the components as the compiler ships them.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
   moduleNameMapper: {
     '^push-gateway$': '<rootDir>/../dev/src/pushGateway.ts',
     // The app talks real HTTP here, which takes Node's build.

@@ -1,3 +1,4 @@
+'use no memo'
 import type { ReactNode } from 'react'
 import { useFormState, type FieldValues } from 'react-hook-form'
 import { useLeaveGuard } from '../hooks/forms'

@@ -1,3 +1,4 @@
+'use no memo'
 import { AddressForm, digitsOf, formatPhone, type Address, type ThaiPlace } from '@saoek/domain'
 import { useState, type ReactNode } from 'react'
 import { useFormState } from 'react-hook-form'

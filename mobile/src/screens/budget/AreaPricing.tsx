@@ -1,3 +1,4 @@
+'use no memo'
 import { formatPrice, type BudgetPlan, type RateTable } from '@saoek/domain'
 import type { ReactNode } from 'react'
 import { useFormContext, useWatch } from 'react-hook-form'

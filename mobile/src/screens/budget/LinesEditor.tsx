@@ -1,3 +1,4 @@
+'use no memo'
 import { BudgetLineForm, type BudgetLine } from '@saoek/domain'
 import { memo, type ReactNode } from 'react'
 import { useFieldArray, useFormContext, useFormState } from 'react-hook-form'

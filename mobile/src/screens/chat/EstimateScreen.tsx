@@ -1,3 +1,4 @@
+'use no memo'
 import { EstimateForm, formatBaht, totalOfLines } from '@saoek/domain'
 import { randomUUID } from 'expo-crypto'
 import { useState, type ReactNode } from 'react'

@@ -1,3 +1,4 @@
+'use no memo'
 import { CardForm, formatBaht, type Order } from '@saoek/domain'
 import type { ReactNode } from 'react'
 import { useFormState } from 'react-hook-form'

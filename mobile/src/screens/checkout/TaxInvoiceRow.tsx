@@ -1,3 +1,4 @@
+'use no memo'
 import { TaxInvoiceRequest } from '@saoek/domain'
 import { useState, type ReactNode } from 'react'
 import { useFormState } from 'react-hook-form'

@@ -1,13 +1,20 @@
 import { z } from 'zod'
 import { OrderStatus } from '../checkout/orderStatus'
-import { endpoint, IdParams, LIMITS, optionalText, pageOf, PageQuery } from '../common'
+import { endpoint, IdParams, LIMITS, Moment, optionalText, pageOf, PageQuery } from '../common'
 import { Order, OrderStep } from './orders'
+
+const StaffMember = z.object({ id: z.uuid(), name: z.string() })
+export type StaffMember = z.infer<typeof StaffMember>
 
 export const DeskOrder = Order.extend({
   buyer: z.object({ name: z.string(), phone: z.string(), email: z.string().nullable() }).nullable(),
-  /** `by` is the member of staff who took the step. */
   timeline: z.array(
-    OrderStep.extend({ by: z.object({ id: z.uuid(), name: z.string() }).optional() }),
+    OrderStep.extend({
+      /** Who took the step. */
+      by: StaffMember.optional(),
+      /** On `shipped`: who changed the carrier or tracking number afterwards, oldest first. */
+      corrections: z.array(z.object({ at: Moment, by: StaffMember })).optional(),
+    }),
   ),
   /** How often the gateway has failed to take a pending refund. */
   refundFailures: z.int(),
@@ -58,7 +65,7 @@ export const setOrderStatus = endpoint({
 export const correctShipment = endpoint({
   method: 'patch',
   path: '/ops/orders/:id/shipment',
-  summary: 'Correct the carrier or tracking number of a shipped order',
+  summary: 'Correct the carrier or tracking number of a shipped order, recording who did',
   access: ['ops'],
   params: IdParams,
   body: ShipmentForm,

@@ -40,6 +40,23 @@ test('shipping takes stock and records who did it, which the buyer does not see'
   expect(await stockOf(server.db, id)).toEqual({ stock: 97, held: 0 })
 })
 
+test('each tracking correction records who made it, and a repeat records nothing', async () => {
+  const [buyer, id] = await shopper()
+  const colleague = await server.signIn('ops')
+  const order = await buyGoods(buyer, { [id]: 1 })
+  const correct = (who, body) => who.patch(`/ops/orders/${order.id}/shipment`, body)
+  await setStatus(ops, order, 'shipped', { trackingNumber: 'T1' })
+  await correct(colleague, { trackingNumber: 'T2' })
+  await correct(ops, { trackingNumber: 'T2' })
+  await correct(ops, { carrier: 'Own lorry' })
+  await setStatus(ops, order, 'delivered')
+  expect((await ops.call(getDeskOrder, { params: order })).timeline.at(-2)).toMatchObject({
+    by: { id: ops.id },
+    corrections: [{ by: { id: colleague.id } }, { by: { id: ops.id } }],
+  })
+  expect(JSON.stringify(await reread(buyer, order))).not.toContain(colleague.id)
+})
+
 test('refuses to ship more than is on hand, or to call an order paid', async () => {
   const [buyer, id] = await shopper()
   const order = await orderGoods(buyer, { [id]: 4 })

@@ -31,8 +31,8 @@ export function orderDeskRoutes(router: Router, backend: Backend): void {
     return deskOrder(params.id, language)
   })
 
-  serve(router, correctShipment, async ({ params, body, language }) => {
-    await changeShipment(db, params.id, body)
+  serve(router, correctShipment, async ({ account, params, body, language }) => {
+    await changeShipment(db, account.id, params.id, body)
     return deskOrder(params.id, language)
   })
 }

@@ -1,7 +1,13 @@
-import { buyerCancelsTo, deskMoves, type OrderStatus, type ShipmentForm } from '@saoek/domain'
+import {
+  buyerCancelsTo,
+  deskMoves,
+  type OrderStatus,
+  type ShipmentForm,
+  type StaffMember,
+} from '@saoek/domain'
 import { refuseCheckout } from '../i18n/checkout'
 import type { Backend } from '../lib/backend'
-import type { Database } from '../lib/db'
+import type { Database, Tx } from '../lib/db'
 import { findProfile } from '../models/accounts'
 import { lockOrder, saveOrder, type OrderRow } from '../models/orders'
 import { moveOrder } from './orderMoves'
@@ -21,6 +27,10 @@ function refundIfDue(
 function withShipment(order: OrderRow, form: ShipmentForm): OrderRow {
   const { carrier = order.carrier, trackingNumber = order.trackingNumber } = form
   return { ...order, carrier: carrier || null, trackingNumber: trackingNumber || null }
+}
+
+async function staffMember(tx: Tx, id: string): Promise<StaffMember> {
+  return { id, name: (await findProfile(tx, id))?.displayName ?? '' }
 }
 
 export async function cancelAsBuyer(
@@ -52,21 +62,34 @@ export async function moveAtDesk(
     if (!deskMoves(order).includes(to)) {
       throw refuseCheckout(422, 'move_not_allowed', order.status, to).at('status')
     }
-    const by = { id: staffId, name: (await findProfile(tx, staffId))?.displayName ?? '' }
     const stopped = to === 'cancelled' || to === 'refunded'
     const changed = stopped
       ? { ...order, cancelReason: 'staff' as const }
       : withShipment(order, shipment)
-    return [order, await moveOrder(tx, changed, to, by)]
+    return [order, await moveOrder(tx, changed, to, await staffMember(tx, staffId))]
   })
   await refundIfDue(backend, before, after)
 }
 
-export function changeShipment(db: Database, id: string, form: ShipmentForm): Promise<OrderRow> {
+export function changeShipment(
+  db: Database,
+  staffId: string,
+  id: string,
+  form: ShipmentForm,
+): Promise<OrderRow> {
   return db.transaction(async (tx) => {
     const order = await lockOrder(tx, id)
     if (!order) throw refuseCheckout(404, 'order_not_found')
     if (order.status !== 'shipped') throw refuseCheckout(422, 'not_shipped')
-    return saveOrder(tx, withShipment(order, form))
+    const changed = withShipment(order, form)
+    if (changed.carrier === order.carrier && changed.trackingNumber === order.trackingNumber)
+      return order
+    const correction = { at: new Date().toISOString(), by: await staffMember(tx, staffId) }
+    const timeline = order.timeline.map((step) =>
+      step.status === 'shipped'
+        ? { ...step, corrections: [...(step.corrections ?? []), correction] }
+        : step,
+    )
+    return saveOrder(tx, { ...changed, timeline })
   })
 }

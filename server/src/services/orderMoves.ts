@@ -1,4 +1,4 @@
-import { judgeMove, pointsEarnedBy, type OrderStatus } from '@saoek/domain'
+import { judgeMove, pointsEarnedBy, type OrderStatus, type StaffMember } from '@saoek/domain'
 import { refuseCheckout } from '../i18n/checkout'
 import type { Database, Tx } from '../lib/db'
 import { takeFromCart } from '../models/cart'
@@ -15,8 +15,6 @@ import { lockStock, shiftStock } from '../models/stock'
 import { announceOrder } from './orderNews'
 import { creditPoints, reversePoints } from './points'
 import { followOrder } from './quotedWork'
-
-type StaffMember = OrderRow['timeline'][number]['by']
 
 const HOLDING: OrderStatus[] = ['pending_payment', 'paid']
 

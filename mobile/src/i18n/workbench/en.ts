@@ -14,6 +14,7 @@ export const en = {
     OpsRates: { label: 'Rate table', hint: 'Building cost a square metre' },
     OpsPromotion: { label: 'Send a promotion', hint: 'To every homeowner’s inbox' },
   },
+  trackingCorrections: 'Tracking edits',
   promotion: {
     titleTh: 'Title in Thai',
     bodyTh: 'Message in Thai',

@@ -16,6 +16,7 @@ export const th: typeof en = {
     OpsRates: { label: 'ตารางอัตรา', hint: 'ค่าก่อสร้างต่อตารางเมตร' },
     OpsPromotion: { label: 'ส่งโปรโมชัน', hint: 'ถึงเจ้าของบ้านทุกคน' },
   },
+  trackingCorrections: 'ประวัติการแก้ไขเลขพัสดุ',
   promotion: {
     titleTh: 'หัวข้อภาษาไทย',
     bodyTh: 'ข้อความภาษาไทย',

@@ -147,3 +147,46 @@ test('milestone photos already seen still show offline, with their links dead', 
   await expect(shown(page, 'Offline')).toBeVisible()
   await expect(picture).toHaveJSProperty('naturalWidth', 160)
 })
+
+test('a job, a loan and a design request open from their rows, before the rest arrives', async ({
+  signIn,
+  openAs,
+}) => {
+  const owner = await signIn()
+  const docIds = []
+  for (const name of ['id.jpg', 'payslip.jpg'])
+    docIds.push((await owner.upload('/uploads', (await photo(name)).buffer, name)).body.id)
+  await owner.post('/jobs', { type: 'repair', address: 'Lat Phrao', notes: 'It leaks' })
+  await owner.post('/loans', {
+    purpose: 'build',
+    amountTHB: 500_000,
+    termMonths: 120,
+    monthlyIncomeTHB: 45_000,
+    employment: 'salaried',
+    docIds,
+  })
+  await owner.post('/design-requests', {
+    scope: 'both',
+    sizeM2: 240,
+    householdSize: 4,
+    notes: 'A big porch',
+    photoIds: docIds,
+  })
+
+  const page = await openAs(owner)
+  for (const [path, row, fromRow, remainder] of [
+    ['/projects', /Lat Phrao/, 'It leaks', shown(page, 'Milestones appear here')],
+    ['/loans', /฿500,000/, '฿45,000.00', button(page, 'Picture 2 of 2')],
+    ['/design-requests', /240/, 'A big porch', button(page, 'Picture 2 of 2')],
+  ] as const) {
+    const detail = /\/api\/(jobs|loans|design-requests)\/./
+    await page.route(detail, (route) => route.fulfill({ status: 500, json: {} }))
+    await page.goto(path)
+    await button(page, row).click()
+    await expect(shown(page, 'Could not load this')).toBeVisible()
+    await expect(shown(page, fromRow)).toBeVisible()
+    await page.unroute(detail)
+    await button(page, 'Try again').click()
+    await expect(remainder).toBeVisible()
+  }
+})

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { makeStyles, space, type ColorName } from '../theme'
 import { Icon, type IconName } from './Icon'
-import { Column } from './Layout'
+import { Column, Row } from './Layout'
+import { Bone, Skeleton } from './Skeleton'
 import { Text } from './Text'
 
 const MARKS = {
@@ -47,6 +48,22 @@ export function Timeline({ steps }: { steps: TimelineStep[] }): ReactNode {
         )
       })}
     </View>
+  )
+}
+
+export function TimelineSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      {(['55%', '40%', '60%', '45%'] as const).map((width) => (
+        <Row key={width} top gap="md">
+          <Bone width={23} height={23} />
+          <Column gap="xs" grow>
+            <Bone width={width} height={16} />
+            <Bone width="30%" height={10} />
+          </Column>
+        </Row>
+      ))}
+    </Skeleton>
   )
 }
 

@@ -16,23 +16,28 @@ import {
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { call } from '../api/client'
 import { WITH_SIGNED_LINKS } from '../lib/queryClient'
-import { STAFF_QUEUE, usePages, type Pages } from './pages'
+import { findListed, STAFF_QUEUE, usePages, type Pages } from './pages'
 import { useChange, useCreate, type Change } from './useChange'
 
 const REQUESTS = ['designRequests']
+const LISTS = [...REQUESTS, 'lists']
 
 export function useDesignRequests(): Pages<DesignRequestSummary> {
-  return usePages([...REQUESTS, 'own'], (cursor, signal) =>
+  return usePages([...LISTS, 'own'], (cursor, signal) =>
     call(listDesignRequests, { query: { cursor }, signal }),
   )
 }
 
 export function useDesignQueue(queue: DesignQueue): Pages<DesignRequestSummary> {
   return usePages(
-    [...REQUESTS, 'queue', queue],
+    [...LISTS, 'queue', queue],
     (cursor, signal) => call(listDesignQueue, { query: { queue, cursor }, signal }),
     STAFF_QUEUE,
   )
+}
+
+export function listedDesignRequest(id: string): DesignRequestSummary | undefined {
+  return findListed(LISTS, id)
 }
 
 export function useDesignRequest(id: string): UseQueryResult<DesignRequest> {

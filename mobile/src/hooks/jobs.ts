@@ -19,15 +19,16 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { call } from '../api/client'
 import { changedFields } from '../lib/changedFields'
 import { WITH_SIGNED_LINKS } from '../lib/queryClient'
-import { STAFF_QUEUE, usePages, type Pages } from './pages'
+import { findListed, STAFF_QUEUE, usePages, type Pages } from './pages'
 import { useChange, useCreate, type Change } from './useChange'
 
 const JOBS = ['jobs']
+const LISTS = [...JOBS, 'lists']
 const meta = { stored: 'first' } as const
 
 export function useJobs(): Pages<JobSummary> {
   return usePages(
-    [...JOBS, 'own'],
+    [...LISTS, 'own'],
     (cursor, signal) => call(listJobs, { query: { cursor }, signal }),
     { meta },
   )
@@ -35,10 +36,14 @@ export function useJobs(): Pages<JobSummary> {
 
 export function useJobQueue(status?: JobStatus): Pages<JobSummary> {
   return usePages(
-    [...JOBS, 'queue', status],
+    [...LISTS, 'queue', status],
     (cursor, signal) => call(listJobQueue, { query: { status, cursor }, signal }),
     STAFF_QUEUE,
   )
+}
+
+export function listedJob(id: string): JobSummary | undefined {
+  return findListed(LISTS, id)
 }
 
 export function useJob(id: string): UseQueryResult<Job> {

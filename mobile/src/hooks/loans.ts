@@ -15,15 +15,20 @@ import {
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 import { call } from '../api/client'
 import { WITH_SIGNED_LINKS } from '../lib/queryClient'
-import { STAFF_QUEUE, usePages, type Pages } from './pages'
+import { findListed, STAFF_QUEUE, usePages, type Pages } from './pages'
 import { useChange, useCreate, type Change } from './useChange'
 
 const LOANS = ['loans']
+const LISTS = [...LOANS, 'lists']
 
 export function useLoans(): Pages<LoanSummary> {
-  return usePages([...LOANS, 'own'], (cursor, signal) =>
+  return usePages([...LISTS, 'own'], (cursor, signal) =>
     call(listLoans, { query: { cursor }, signal }),
   )
+}
+
+export function listedLoan(id: string): LoanSummary | undefined {
+  return findListed(LISTS, id)
 }
 
 export function useLoan(id: string): UseQueryResult<Loan> {
@@ -50,7 +55,7 @@ export function useAddLoanDocuments(id: string): Change<LoanDocumentsForm> {
 
 export function useLoanQueue(status?: LoanStatus): Pages<LoanSummary> {
   return usePages(
-    [...LOANS, 'queue', status],
+    [...LISTS, 'queue', status],
     (cursor, signal) => call(listLoanQueue, { query: { status, cursor }, signal }),
     STAFF_QUEUE,
   )

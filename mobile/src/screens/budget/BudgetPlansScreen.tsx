@@ -6,7 +6,7 @@ import { Line } from '../../components/Line'
 import { ListPage } from '../../components/ListPage'
 import { Notice } from '../../components/Notice'
 import { RecordCard } from '../../components/RecordCard'
-import { useBudgetPlans } from '../../hooks/budget'
+import { useBudgetPlans, useRates } from '../../hooks/budget'
 import { useLanguage, useWords } from '../../i18n'
 import { useStack } from '../../navigation/hooks'
 import { useUnsent } from '../../store/unsent'
@@ -39,6 +39,8 @@ function PlanCard({ plan }: { plan: BudgetPlan }): ReactNode {
 export function BudgetPlansScreen(): ReactNode {
   const words = useWords('budget')
   const { navigate } = useStack()
+  // The planner cannot open without them, so they are read ahead for it.
+  useRates()
   return (
     <ListPage
       title={words.title}

@@ -2,7 +2,7 @@ import {
   formatQuantity,
   isBeforeAcceptance,
   takesDeliverables,
-  type DesignRequest,
+  type DesignRequestSummary,
 } from '@saoek/domain'
 import type { ReactNode } from 'react'
 import { Attachments } from '../../components/Attachments'
@@ -10,23 +10,33 @@ import { Banner } from '../../components/Banner'
 import { Card } from '../../components/Card'
 import { ContactLine } from '../../components/ContactLine'
 import { DangerLink } from '../../components/DangerLink'
-import { Fetched } from '../../components/Fetched'
+import { FetchedRecord, Remainder } from '../../components/FetchedRecord'
 import { Line } from '../../components/Line'
 import { Page } from '../../components/Page'
 import { Section } from '../../components/Section'
 import { SheetButton } from '../../components/SheetButton'
-import { Tag } from '../../components/Tag'
+import { Bone, Skeleton } from '../../components/Skeleton'
 import { Text } from '../../components/Text'
-import { useCancelDesignRequest, useDesignRequest } from '../../hooks/designRequests'
+import {
+  listedDesignRequest,
+  useCancelDesignRequest,
+  useDesignRequest,
+} from '../../hooks/designRequests'
 import { useProfile } from '../../hooks/profile'
 import { useWords } from '../../i18n'
 import type { RouteProps } from '../../navigation/routes'
 import { DeliverablesSheet, DesignQuoteSheet } from './DesignerSheets'
 import { IdeaReference } from './IdeaReference'
 import { QuoteCard } from './QuoteCard'
-import { REQUEST_TONES } from './RequestCard'
+import { RequestCard } from './RequestCard'
 
-function Brief({ request }: { request: DesignRequest }): ReactNode {
+function Brief({
+  request,
+  photos,
+}: {
+  request: DesignRequestSummary
+  photos: ReactNode
+}): ReactNode {
   const words = useWords('design')
   const { squareMetres } = useWords('common')
   return (
@@ -38,13 +48,13 @@ function Brief({ request }: { request: DesignRequest }): ReactNode {
         <Line label={words.size} value={`${formatQuantity(request.sizeM2)} ${squareMetres}`} />
         <Line label={words.household} value={String(request.householdSize)} />
         {!!request.notes && <Text selectable>{request.notes}</Text>}
-        <Attachments files={request.photos} />
+        {photos}
       </Card>
     </Section>
   )
 }
 
-function DesignerAction({ request }: { request: DesignRequest }): ReactNode {
+function DesignerAction({ request }: { request: DesignRequestSummary }): ReactNode {
   const { desk: words } = useWords('design')
   if (isBeforeAcceptance(request.status))
     return (
@@ -67,17 +77,19 @@ export function DesignRequestScreen({ route, navigation }: RouteProps<'DesignReq
   const words = useWords('design')
   const query = useDesignRequest(id)
   const cancellation = useCancelDesignRequest(id)
-  const own = query.data?.userId === useProfile().id
+  const row = listedDesignRequest(id)
+  const known = query.data ?? row
+  const own = known?.userId === useProfile().id
   return (
     <Page
       title={words.request}
       onRefresh={query.refetch}
-      footer={query.data && !own && <DesignerAction request={query.data} />}
+      footer={known && !own && <DesignerAction request={known} />}
     >
-      <Fetched query={query}>
+      <FetchedRecord query={query} row={row}>
         {(request) => (
           <>
-            <Tag label={words.statuses[request.status]} tone={REQUEST_TONES[request.status]} />
+            <RequestCard request={request} />
             {own && request.status === 'submitted' && (
               <Banner icon="time-outline" message={words.awaitingQuote} />
             )}
@@ -86,20 +98,36 @@ export function DesignRequestScreen({ route, navigation }: RouteProps<'DesignReq
               paid={takesDeliverables(request.status)}
               onAccept={() => navigation.navigate('Checkout', { designRequestId: id })}
             />
-            {request.deliverables.length > 0 && (
+            {request.status === 'delivered' && (
               <Section title={words.files}>
                 <Card>
-                  <Attachments files={request.deliverables} />
+                  <Remainder
+                    query={query}
+                    skeleton={
+                      <Skeleton>
+                        <Bone height={44} />
+                      </Skeleton>
+                    }
+                  >
+                    {(whole) => <Attachments files={whole.deliverables} />}
+                  </Remainder>
                 </Card>
               </Section>
             )}
-            <Brief request={request} />
+            <Brief
+              request={request}
+              photos={
+                <Remainder query={query} skeleton={null}>
+                  {(whole) => <Attachments files={whole.photos} />}
+                </Remainder>
+              }
+            />
             {own && isBeforeAcceptance(request.status) && (
               <DangerLink label={words.cancel} question={words.cancelTitle} change={cancellation} />
             )}
           </>
         )}
-      </Fetched>
+      </FetchedRecord>
     </Page>
   )
 }

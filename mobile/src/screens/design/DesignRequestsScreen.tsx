@@ -15,7 +15,12 @@ export function DesignRequestsScreen({ navigation }: RouteProps<'DesignRequests'
       caption={words.caption}
       captionIcon="color-palette-outline"
       query={useDesignRequests()}
-      renderItem={(request) => <RequestCard request={request} />}
+      renderItem={(request) => (
+        <RequestCard
+          request={request}
+          onPress={() => navigation.navigate('DesignRequest', { id: request.id })}
+        />
+      )}
       empty={
         <Notice icon="color-palette-outline" title={words.emptyTitle} body={words.emptyBody} />
       }

@@ -5,10 +5,12 @@ import { Notice } from '../../components/Notice'
 import { Segments } from '../../components/Segments'
 import { useDesignQueue } from '../../hooks/designRequests'
 import { useWords } from '../../i18n'
+import { useStack } from '../../navigation/hooks'
 import { RequestCard } from './RequestCard'
 
 export function DesignerDesk({ title }: { title: string }): ReactNode {
   const { desk: words } = useWords('design')
+  const { navigate } = useStack()
   const [queue, setQueue] = useState<DesignQueue>('waiting')
   return (
     <ListPage
@@ -17,7 +19,12 @@ export function DesignerDesk({ title }: { title: string }): ReactNode {
       captionIcon="color-palette-outline"
       header={<Segments options={words.queues} value={queue} onChange={setQueue} />}
       query={useDesignQueue(queue)}
-      renderItem={(request) => <RequestCard request={request} />}
+      renderItem={(request) => (
+        <RequestCard
+          request={request}
+          onPress={() => navigate('DesignRequest', { id: request.id })}
+        />
+      )}
       empty={<Notice icon="checkmark-done-outline" title={words.empty} />}
     />
   )

@@ -1,4 +1,4 @@
-import { DeliverablesForm, DesignQuoteForm, type DesignRequest } from '@saoek/domain'
+import { DeliverablesForm, DesignQuoteForm, type DesignRequestSummary } from '@saoek/domain'
 import { useState, type ReactNode } from 'react'
 import { FormText } from '../../components/FormFields'
 import { FormSheet } from '../../components/FormSheet'
@@ -8,7 +8,7 @@ import { useCheckedForm } from '../../hooks/forms'
 import { useWords } from '../../i18n'
 
 interface DesignerSheetProps {
-  request: DesignRequest
+  request: DesignRequestSummary
   onClose: () => void
 }
 

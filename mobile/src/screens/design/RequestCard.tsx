@@ -10,10 +10,9 @@ import { IconSquare } from '../../components/Icon'
 import { RecordCard } from '../../components/RecordCard'
 import { useProfile } from '../../hooks/profile'
 import { useLanguage, useWords } from '../../i18n'
-import { useStack } from '../../navigation/hooks'
 import type { Tone } from '../../theme'
 
-export const REQUEST_TONES: Record<DesignRequestStatus, Tone> = {
+const TONES: Record<DesignRequestStatus, Tone> = {
   submitted: 'blue',
   quoted: 'amber',
   accepted: 'amber',
@@ -22,11 +21,16 @@ export const REQUEST_TONES: Record<DesignRequestStatus, Tone> = {
   cancelled: 'grey',
 }
 
-export function RequestCard({ request }: { request: DesignRequestSummary }): ReactNode {
+export function RequestCard({
+  request,
+  onPress,
+}: {
+  request: DesignRequestSummary
+  onPress?: () => void
+}): ReactNode {
   const words = useWords('design')
   const { squareMetres } = useWords('common')
-  const { navigate } = useStack()
-  const { id, status, quoteTHB } = request
+  const { status, quoteTHB } = request
   const facts = [
     request.userId !== useProfile().id && request.owner.displayName,
     `${formatQuantity(request.sizeM2)} ${squareMetres}`,
@@ -37,8 +41,8 @@ export function RequestCard({ request }: { request: DesignRequestSummary }): Rea
       leading={<IconSquare name="color-palette-outline" size={44} />}
       title={words.scopes[request.scope]}
       lines={[facts.filter(Boolean).join(' · '), formatMoment(request.createdAt, useLanguage())]}
-      tag={{ label: words.statuses[status], tone: REQUEST_TONES[status] }}
-      onPress={() => navigate('DesignRequest', { id })}
+      tag={{ label: words.statuses[status], tone: TONES[status] }}
+      onPress={onPress}
     />
   )
 }

@@ -4,7 +4,6 @@ import { IconSquare } from '../../components/Icon'
 import { RecordCard } from '../../components/RecordCard'
 import { useProfile } from '../../hooks/profile'
 import { useLanguage, useWords } from '../../i18n'
-import { useStack } from '../../navigation/hooks'
 import type { Tone } from '../../theme'
 
 const TONES: Record<LoanStatus, Tone> = {
@@ -16,9 +15,14 @@ const TONES: Record<LoanStatus, Tone> = {
   disbursed: 'green',
 }
 
-export function LoanCard({ loan }: { loan: LoanSummary }): ReactNode {
+export function LoanCard({
+  loan,
+  onPress,
+}: {
+  loan: LoanSummary
+  onPress?: () => void
+}): ReactNode {
   const words = useWords('loans')
-  const { navigate } = useStack()
   return (
     <RecordCard
       leading={<IconSquare name="wallet-outline" tone="amber" size={44} />}
@@ -29,7 +33,7 @@ export function LoanCard({ loan }: { loan: LoanSummary }): ReactNode {
         formatMoment(loan.updatedAt, useLanguage()),
       ]}
       tag={{ label: words.statuses[loan.status], tone: TONES[loan.status] }}
-      onPress={() => navigate('Loan', { id: loan.id })}
+      onPress={onPress}
     />
   )
 }

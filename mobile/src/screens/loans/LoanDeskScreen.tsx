@@ -5,9 +5,10 @@ import { Notice } from '../../components/Notice'
 import { StatusFilter } from '../../components/StatusFilter'
 import { useLoanQueue } from '../../hooks/loans'
 import { useWords } from '../../i18n'
+import type { RouteProps } from '../../navigation/routes'
 import { LoanCard } from './LoanCard'
 
-export function LoanDeskScreen(): ReactNode {
+export function LoanDeskScreen({ navigation }: RouteProps<'OpsLoans'>): ReactNode {
   const { desk: words, statuses } = useWords('loans')
   const [status, setStatus] = useState<LoanStatus>()
   return (
@@ -15,7 +16,9 @@ export function LoanDeskScreen(): ReactNode {
       title={words.title}
       header={<StatusFilter statuses={statuses} value={status} onChange={setStatus} />}
       query={useLoanQueue(status)}
-      renderItem={(loan) => <LoanCard loan={loan} />}
+      renderItem={(loan) => (
+        <LoanCard loan={loan} onPress={() => navigation.navigate('Loan', { id: loan.id })} />
+      )}
       empty={<Notice icon="wallet-outline" title={words.empty} />}
     />
   )

@@ -1,5 +1,11 @@
-import { LoanDecisionForm, LoanDocumentsForm, NEXT_LOAN_STATUSES, type Loan } from '@saoek/domain'
+import {
+  LoanDecisionForm,
+  LoanDocumentsForm,
+  NEXT_LOAN_STATUSES,
+  type LoanSummary,
+} from '@saoek/domain'
 import { useState, type ReactNode } from 'react'
+import { useFormState } from 'react-hook-form'
 import { Banner } from '../../components/Banner'
 import { Card } from '../../components/Card'
 import { FormChoices, FormText } from '../../components/FormFields'
@@ -10,11 +16,11 @@ import { useCheckedForm, useLeaveGuard } from '../../hooks/forms'
 import { useAddLoanDocuments, useDecideLoan } from '../../hooks/loans'
 import { useWords } from '../../i18n'
 
-export function MoreDocuments({ loan }: { loan: Loan }): ReactNode {
+export function MoreDocuments({ loan }: { loan: LoanSummary }): ReactNode {
   const words = useWords('loans')
   const [uploading, setUploading] = useState(false)
   const form = useCheckedForm(LoanDocumentsForm, { docIds: [] })
-  const release = useLeaveGuard(form.formState.isDirty)
+  const release = useLeaveGuard(useFormState({ control: form.control }).isDirty)
   return (
     <Card>
       {!!loan.staffNote && <Banner tone="amber" message={loan.staffNote} />}
@@ -36,7 +42,13 @@ export function MoreDocuments({ loan }: { loan: Loan }): ReactNode {
   )
 }
 
-export function DecisionSheet({ loan, onClose }: { loan: Loan; onClose: () => void }): ReactNode {
+export function DecisionSheet({
+  loan,
+  onClose,
+}: {
+  loan: LoanSummary
+  onClose: () => void
+}): ReactNode {
   const words = useWords('loans')
   const form = useCheckedForm(LoanDecisionForm, { staffNote: '' })
   const options = Object.fromEntries(

@@ -3,17 +3,18 @@ import type { ReactNode } from 'react'
 import { Attachments } from '../../components/Attachments'
 import { Card } from '../../components/Card'
 import { ContactLine } from '../../components/ContactLine'
-import { Fetched } from '../../components/Fetched'
+import { FetchedRecord, Remainder } from '../../components/FetchedRecord'
 import { Line } from '../../components/Line'
 import { Page } from '../../components/Page'
 import { Section } from '../../components/Section'
 import { SheetButton } from '../../components/SheetButton'
 import { Text } from '../../components/Text'
-import { Timeline, type TimelineStep } from '../../components/Timeline'
-import { useLoan } from '../../hooks/loans'
+import { Timeline, TimelineSkeleton, type TimelineStep } from '../../components/Timeline'
+import { listedLoan, useLoan } from '../../hooks/loans'
 import { useProfile } from '../../hooks/profile'
 import { useLanguage, useWords } from '../../i18n'
 import type { RouteProps } from '../../navigation/routes'
+import { LoanCard } from './LoanCard'
 import { DecisionSheet, MoreDocuments } from './LoanForms'
 
 /** How the present status is marked, and the steps that usually follow it. */
@@ -49,30 +50,36 @@ function StatusSteps({ loan: { history, status } }: { loan: Loan }): ReactNode {
 export function LoanScreen({ route }: RouteProps<'Loan'>): ReactNode {
   const words = useWords('loans')
   const profile = useProfile()
-  const query = useLoan(route.params.id)
+  const { id } = route.params
+  const query = useLoan(id)
+  const row = listedLoan(id)
   const { data } = query
+  const known = data ?? row
   return (
     <Page
       title={words.application}
       onRefresh={query.refetch}
       footer={
-        data &&
+        known &&
         profile.role === 'ops' && (
           <SheetButton
             label={words.desk.setStatus}
-            sheet={(close) => <DecisionSheet loan={data} onClose={close} />}
+            sheet={(close) => <DecisionSheet loan={known} onClose={close} />}
           />
         )
       }
     >
-      <Fetched query={query}>
+      <FetchedRecord query={query} row={row}>
         {(loan) => (
           <>
+            <LoanCard loan={loan} />
             {loan.status === 'more_info_needed' && loan.userId === profile.id && (
               <MoreDocuments loan={loan} />
             )}
             <Card>
-              <StatusSteps loan={loan} />
+              <Remainder query={query} skeleton={<TimelineSkeleton />}>
+                {(whole) => <StatusSteps loan={whole} />}
+              </Remainder>
             </Card>
             <Section title={words.details}>
               <Card>
@@ -84,12 +91,14 @@ export function LoanScreen({ route }: RouteProps<'Loan'>): ReactNode {
                 <Line label={words.employment} value={words.employments[loan.employment]} />
               </Card>
             </Section>
-            <Section title={words.documents}>
-              <Attachments files={loan.documents} />
-            </Section>
+            {data && (
+              <Section title={words.documents}>
+                <Attachments files={data.documents} />
+              </Section>
+            )}
           </>
         )}
-      </Fetched>
+      </FetchedRecord>
     </Page>
   )
 }

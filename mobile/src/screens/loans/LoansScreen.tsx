@@ -15,7 +15,9 @@ export function LoansScreen({ navigation }: RouteProps<'Loans'>): ReactNode {
       caption={words.caption}
       captionIcon="wallet-outline"
       query={useLoans()}
-      renderItem={(loan) => <LoanCard loan={loan} />}
+      renderItem={(loan) => (
+        <LoanCard loan={loan} onPress={() => navigation.navigate('Loan', { id: loan.id })} />
+      )}
       empty={<Notice icon="wallet-outline" title={words.emptyTitle} body={words.emptyBody} />}
       footer={<Button label={words.start} onPress={() => navigation.navigate('NewLoan')} />}
     />

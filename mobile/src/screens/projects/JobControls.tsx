@@ -1,4 +1,4 @@
-import { JobNoteForm, JobQuoteForm, type Job } from '@saoek/domain'
+import { JobNoteForm, JobQuoteForm, type JobSummary } from '@saoek/domain'
 import type { ReactNode } from 'react'
 import { FormText } from '../../components/FormFields'
 import { FormSheet } from '../../components/FormSheet'
@@ -9,7 +9,7 @@ import { useChangeJob } from '../../hooks/jobs'
 import { useWords } from '../../i18n'
 
 interface JobSheetProps {
-  job: Job
+  job: JobSummary
   onClose: () => void
 }
 
@@ -44,7 +44,7 @@ function NoteSheet({ job, onClose }: JobSheetProps): ReactNode {
 }
 
 /** What ops can change on a job, its milestones aside. */
-export function JobControls({ job }: { job: Job }): ReactNode {
+export function JobControls({ job }: { job: JobSummary }): ReactNode {
   const { desk: words } = useWords('projects')
   return (
     <Row>

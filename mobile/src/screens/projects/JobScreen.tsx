@@ -1,15 +1,17 @@
-import { formatMoment, type Job } from '@saoek/domain'
+import { formatMoment, type Job, type JobSummary } from '@saoek/domain'
 import type { ReactNode } from 'react'
 import { Banner } from '../../components/Banner'
 import { Card } from '../../components/Card'
 import { ContactLine } from '../../components/ContactLine'
 import { DangerLink } from '../../components/DangerLink'
-import { Fetched } from '../../components/Fetched'
+import type { Fetchable } from '../../components/Fetched'
+import { FetchedRecord, Remainder } from '../../components/FetchedRecord'
 import { Line } from '../../components/Line'
 import { Page } from '../../components/Page'
 import { Section } from '../../components/Section'
 import { Text } from '../../components/Text'
-import { useCancelJob, useJob } from '../../hooks/jobs'
+import { TimelineSkeleton } from '../../components/Timeline'
+import { listedJob, useCancelJob, useJob } from '../../hooks/jobs'
 import { useProfile } from '../../hooks/profile'
 import { useLanguage, useWords } from '../../i18n'
 import { useStack } from '../../navigation/hooks'
@@ -19,7 +21,7 @@ import { JobCard } from './JobCard'
 import { JobControls } from './JobControls'
 import { Milestones } from './Milestones'
 
-function JobDetail({ job }: { job: Job }): ReactNode {
+function JobDetail({ job, query }: { job: JobSummary; query: Fetchable<Job> }): ReactNode {
   const words = useWords('projects')
   const { navigate } = useStack()
   const cancellation = useCancelJob(job.id)
@@ -40,7 +42,18 @@ function JobDetail({ job }: { job: Job }): ReactNode {
         paid={job.paid}
         onAccept={() => navigate('Checkout', { jobId: job.id })}
       />
-      <Milestones job={job} editable={editable} />
+      <Section title={words.milestones}>
+        <Remainder
+          query={query}
+          skeleton={
+            <Card>
+              <TimelineSkeleton />
+            </Card>
+          }
+        >
+          {(whole) => <Milestones job={whole} editable={editable} />}
+        </Remainder>
+      </Section>
       <Section title={words.details}>
         <Card>
           <ContactLine label={words.customer} record={job} />
@@ -57,10 +70,13 @@ function JobDetail({ job }: { job: Job }): ReactNode {
 }
 
 export function JobScreen({ route }: RouteProps<'Job'>): ReactNode {
-  const query = useJob(route.params.id)
+  const { id } = route.params
+  const query = useJob(id)
   return (
     <Page title={useWords('projects').project} onRefresh={query.refetch}>
-      <Fetched query={query}>{(job) => <JobDetail job={job} />}</Fetched>
+      <FetchedRecord query={query} row={listedJob(id)}>
+        {(job) => <JobDetail job={job} query={query} />}
+      </FetchedRecord>
     </Page>
   )
 }

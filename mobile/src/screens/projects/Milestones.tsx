@@ -4,7 +4,6 @@ import { Attachments } from '../../components/Attachments'
 import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
 import { Column, Row } from '../../components/Layout'
-import { Section } from '../../components/Section'
 import { SheetButton } from '../../components/SheetButton'
 import { Text } from '../../components/Text'
 import { Timeline, type TimelineStep } from '../../components/Timeline'
@@ -52,7 +51,7 @@ export function Milestones({ job, editable }: { job: Job; editable: boolean }): 
   }
 
   return (
-    <Section title={words.milestones}>
+    <>
       <Card>
         {job.milestones.length > 0 ? (
           <Timeline steps={job.milestones.map(asStep)} />
@@ -70,6 +69,6 @@ export function Milestones({ job, editable }: { job: Job; editable: boolean }): 
         />
       )}
       {edited && <EditMilestoneSheet milestone={edited} onClose={() => setEdited(undefined)} />}
-    </Section>
+    </>
   )
 }

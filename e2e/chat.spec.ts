@@ -69,3 +69,83 @@ test('waiting messages outlive a restart, and all arrive once and in order', asy
   await advise('after')
   await expect(page.getByTestId('bubble')).toHaveText([/^after/, /^two/, /^one/, /^before/])
 })
+
+test('a photo attached offline outlives a restart, and is sent once and in its turn', async ({
+  signIn,
+  openAs,
+}) => {
+  const owner = await signIn()
+  const { id } = (await owner.post('/threads', { topic: 'general' })).body
+  const page = await openAs(owner, `/consultations/${id}`)
+  await expect
+    .poll(() => page.evaluate(() => localStorage['saoek.cache'] ?? ''))
+    .toContain('chatRoomId')
+
+  let reachable = /^$/
+  let uploads = 0
+  page.on('response', (reply) => reply.url().includes('/uploads') && uploads++)
+  await page.route('**/api/**', (route) =>
+    reachable.test(route.request().url()) ? route.continue() : route.abort(),
+  )
+  await page.routeWebSocket(/socket\.io/, (socket) => socket.close())
+  await page.reload()
+  const notAPhoto = { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('text') }
+  await pickFiles(page, 'Attach a photo', [await photo('crack.jpg'), notAPhoto])
+  await expect(page.getByText('waiting')).toHaveCount(2)
+  await page.getByLabel('Message').fill('Is this serious?')
+  await button(page, 'Send').click()
+  await page.reload()
+  await expect(page.getByAltText('crack.jpg')).toHaveJSProperty('naturalWidth', 400)
+
+  // The photo goes up, but the connection drops again before its message does.
+  const dropped = page.waitForRequest(
+    (sent) => sent.method() === 'POST' && /messages/.test(sent.url()),
+  )
+  reachable = /health|uploads/
+  await dropped
+  reachable = /./
+  await expect(page.getByText('waiting')).toHaveCount(0)
+  await button(page, 'Discard').click()
+  await expect(page.getByTestId('bubble')).toHaveCount(2)
+  expect((await owner.get(`/threads/${id}/messages`)).body.items).toMatchObject([
+    { photo: { name: 'crack.jpg' } },
+    { text: 'Is this serious?' },
+  ])
+  expect(uploads).toBe(2)
+  const kept = () =>
+    page.evaluate(async () => (await (await caches.open('saoek.unsent')).keys()).length)
+  await expect.poll(kept).toBe(0)
+})
+
+test('an advisor closes a consultation, and its owner can start another', async ({
+  signIn,
+  openAs,
+}) => {
+  const [owner, advisor] = [await signIn(), await signIn('advisor')]
+  const { id } = (await owner.post('/threads', { topic: 'general' })).body
+  await advisor.post(`/advisor/threads/${id}/take`)
+  const page = await openAs(owner, `/consultations/${id}`)
+  await expect(page.getByLabel('Message')).toBeVisible()
+  const desk = await openAs(advisor, `/consultations/${id}`)
+  await button(desk, 'Close consultation').click()
+  await desk.getByRole('dialog').getByRole('button', { name: 'Close consultation' }).click()
+  for (const side of [desk, page]) {
+    await expect(shown(side, 'This consultation is closed.')).toBeVisible()
+    await expect(side.getByLabel('Message')).toBeHidden()
+  }
+  await button(page, 'Start a new consultation').click()
+  await button(page, /^Extension/).click()
+  await expect(page.getByLabel('Message')).toBeVisible()
+})
+
+test('trying again after a failure brings back the place to write', async ({ signIn, openAs }) => {
+  const owner = await signIn()
+  const { id } = (await owner.post('/threads', { topic: 'general' })).body
+  const page = await openAs(owner)
+  await page.route(/\/api\/threads/, (route) => route.fulfill({ status: 500, json: {} }))
+  await page.goto(`/consultations/${id}`)
+  await expect(button(page, 'Try again')).toBeVisible()
+  await page.unrouteAll()
+  await button(page, 'Try again').click()
+  await expect(page.getByLabel('Message')).toBeVisible()
+})

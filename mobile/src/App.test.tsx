@@ -95,3 +95,20 @@ test('with the camera and alerts denied, a form keeps its draft and the inbox st
   ])
   expect(phone.alerts).toEqual([])
 })
+
+test('a chat photo waits among the documents until it can be sent', async () => {
+  phone.uploadsArrive = false
+  await signUp()
+  await press(/Ask an expert/)
+  await press('New')
+  await press(/Extension/)
+  await press('Take a photo')
+  await see('waiting')
+  expect([...phone.files]).toEqual([expect.stringMatching(/^document\/unsent\//)])
+
+  phone.uploadsArrive = true
+  await eventually(() => expect(phone.files.size).toBe(0))
+  expect((await asOwner('get', '/threads')).items).toMatchObject([
+    { lastMessage: { kind: 'photo' } },
+  ])
+})

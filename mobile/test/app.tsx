@@ -19,6 +19,7 @@ beforeEach(() => {
     cameraAllowed: true,
     alertsAllowed: true,
     alerts: [],
+    uploadsArrive: true,
   })
 })
 afterEach(() => endSession())

@@ -43,8 +43,8 @@ jest.mock('expo-web-browser', () => ({
 
 jest.mock('expo-file-system', () => ({
   File: jest.requireActual('./phone').PhoneFile,
-  Directory: Object,
-  Paths: {},
+  Directory: jest.requireActual('./phone').PhoneFile,
+  Paths: { cache: 'cache', document: 'document' },
   UploadType: {},
 }))
 

@@ -13,6 +13,9 @@ export const phone = {
   cameraAllowed: true,
   alertsAllowed: true,
   alerts: [] as string[],
+  /** The paths that the app has copied files to. */
+  files: new Set<string>(),
+  uploadsArrive: true,
 }
 
 /** Plays the browser in which someone picks the account `phone.email`. */
@@ -29,7 +32,22 @@ export async function openAuthSessionAsync(address: string, returnsTo: string) {
 }
 
 export class PhoneFile {
+  uri: string
+  constructor(...parts) {
+    this.uri = parts.map((part) => part?.uri ?? part).join('/')
+  }
+  get exists() {
+    return phone.files.has(this.uri)
+  }
+  create() {}
+  async copy(target: PhoneFile) {
+    phone.files.add(target.uri)
+  }
+  delete() {
+    phone.files.delete(this.uri)
+  }
   async upload(address: string, { headers, fieldName, parameters }) {
+    if (!phone.uploadsArrive) throw new Error('The network connection was lost')
     const part = (disposition: string) =>
       `--cut\r\nContent-Disposition: form-data; ${disposition}\r\n\r\n`
     const head = `${part('name="name"')}${parameters.name}\r\n${part(`name="${fieldName}"; filename="8f3a.png"`)}`

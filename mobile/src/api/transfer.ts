@@ -12,6 +12,7 @@ export function sendFile<T>(
   address: string,
   file: PickedFile,
   onProgress?: (share: number) => void,
+  signal?: AbortSignal,
 ): Promise<T> {
   const exchange = new File(file.uri).upload(address, {
     uploadType: UploadType.MULTIPART,
@@ -20,6 +21,7 @@ export function sendFile<T>(
     // The picker's copy has a random name.
     parameters: { name: file.name },
     headers: requestHeaders(),
+    signal,
     onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / totalBytes),
   })
   return settle(exchange.then(({ status, body }) => ({ status, data: JSON.parse(body) })))

@@ -6,6 +6,7 @@ export async function sendFile<T>(
   address: string,
   file: PickedFile,
   onProgress?: (share: number) => void,
+  signal?: AbortSignal,
 ): Promise<T> {
   const form = new FormData()
   form.append('file', await (await fetch(file.uri)).blob(), file.name)
@@ -13,6 +14,7 @@ export async function sendFile<T>(
     axios.post(address, form, {
       headers: requestHeaders(),
       validateStatus: null,
+      signal,
       onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
     }),
   )

@@ -1,7 +1,7 @@
 import { LIMITS, type StoredFile } from '@saoek/domain'
 import { useEffect, useRef, type ReactNode } from 'react'
 import { Linking, Platform } from 'react-native'
-import { useUploads, type Uploads, type UploadPurpose } from '../hooks/uploads'
+import { storeFile, useUploads, type Uploads, type UploadPurpose } from '../hooks/uploads'
 import { useWords } from '../i18n'
 import { Attachments } from './Attachments'
 import { Banner } from './Banner'
@@ -84,7 +84,8 @@ export function UploadField({
   useEffect(() => {
     latest.current = { files, onChange }
   })
-  const uploads = useUploads(purpose, (file) => {
+  const uploads = useUploads(purpose, async (picked, onProgress) => {
+    const file = await storeFile(purpose, picked, onProgress)
     latest.current.files = [...latest.current.files, file]
     latest.current.onChange(latest.current.files)
   })

@@ -36,7 +36,40 @@ export interface Uploads {
   drop: (upload: Upload) => void
 }
 
-export function useUploads(purpose: UploadPurpose, onStored: (file: StoredFile) => void): Uploads {
+type OnProgress = (share: number) => void
+
+const STALL_MS = 60_000
+
+/** Uploads a file. However slowly it moves it is given time, but one that stands still fails. */
+export async function storeFile(
+  purpose: UploadPurpose,
+  file: PickedFile,
+  onProgress: OnProgress,
+): Promise<StoredFile> {
+  const stall = new AbortController()
+  const watch = (): ReturnType<typeof setTimeout> => setTimeout(() => stall.abort(), STALL_MS)
+  let timer = watch()
+
+  function moved(share: number): void {
+    clearTimeout(timer)
+    timer = watch()
+    onProgress(share)
+  }
+
+  try {
+    return await sendFile(addressOf(uploadFile, { query: { purpose } }), file, moved, stall.signal)
+  } catch (error) {
+    throw stall.signal.aborted ? new ApiFailure(0) : error
+  } finally {
+    clearTimeout(timer)
+  }
+}
+
+/** Picks files and checks their size, then hands each to `take`, which stores or queues it. */
+export function useUploads(
+  purpose: UploadPurpose,
+  take: (file: PickedFile, onProgress: OnProgress) => Promise<void>,
+): Uploads {
   const { upload: words } = useWords('common')
   const [pending, setPending] = useState<Upload[]>([])
   const [denied, setDenied] = useState<PhotoSource>()
@@ -56,12 +89,7 @@ export function useUploads(purpose: UploadPurpose, onStored: (file: StoredFile) 
       return show({ problem: words.tooLarge(file.name, mostBytes / 2 ** 20) })
     show({})
     try {
-      const address = addressOf(uploadFile, { query: { purpose } })
-      onStored(
-        await sendFile<StoredFile>(address, await inReadableFormat(file), (share) =>
-          show({ share }),
-        ),
-      )
+      await take(await inReadableFormat(file), (share) => show({ share }))
       drop(upload)
     } catch (error) {
       if (error instanceof ApiFailure) show({ problem: error.message, canRetry: !isRefusal(error) })

@@ -2,7 +2,7 @@ import { useEffect } from 'react'
 import { useOnline } from '../lib/connection'
 import { unsentNow, useUnsent } from '../store/unsent'
 import { sendPlan } from './budget'
-import { sendQueuedMessage } from './messages'
+import { advanceMessage } from './outbox'
 
 const RETRY_MS = 5000
 
@@ -23,7 +23,7 @@ function drainer<T>(next: () => T | undefined, send: (item: T) => Promise<void>)
 const sendPlans = drainer(() => unsentNow().plans.find(({ refusal }) => !refusal), sendPlan)
 const sendMessages = drainer(
   () => unsentNow().messages.find(({ refusal }) => !refusal),
-  sendQueuedMessage,
+  advanceMessage,
 )
 
 function sendAll(): void {

@@ -1,4 +1,6 @@
-import type { BudgetPlan, OutgoingMessage, StoredFile } from '@saoek/domain'
+import type { BudgetPlan, OutgoingMessage } from '@saoek/domain'
+import { eraseKeptFile } from '../lib/keptFiles'
+import type { PickedFile } from '../lib/pickFiles'
 import { useSession } from './session'
 import { phoneStore } from './stored'
 
@@ -15,7 +17,8 @@ export interface UnsentPlan extends Refusable {
 }
 
 export interface UnsentMessage extends OutgoingMessage, Refusable {
-  photo?: StoredFile
+  /** A photo kept on the phone under `clientId`. It has a `photoId` once it is uploaded. */
+  picked?: Omit<PickedFile, 'uri'>
 }
 
 export interface Unsent {
@@ -45,5 +48,6 @@ export function changeUnsent(change: (unsent: Unsent) => Partial<Unsent>): void 
 }
 
 export function dropUnsent(): void {
+  for (const { picked, clientId } of unsentNow().messages) if (picked) void eraseKeptFile(clientId)
   useByAccount.setState({ [accountId()]: undefined })
 }

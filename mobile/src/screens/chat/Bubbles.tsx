@@ -8,7 +8,6 @@ import {
   totalOfLines,
   type ChatMessage,
   type EstimateCard,
-  type StoredFile,
 } from '@saoek/domain'
 import { useState, type ReactNode } from 'react'
 import { View } from 'react-native'
@@ -21,16 +20,19 @@ import { Column, Divider, Row } from '../../components/Layout'
 import { Line } from '../../components/Line'
 import { Text } from '../../components/Text'
 import { saveLinesAsBudget } from '../../hooks/budget'
-import { dropQueuedMessage } from '../../hooks/messages'
+import { dropQueuedMessage, useSentShares } from '../../hooks/outbox'
 import { useProfile } from '../../hooks/profile'
 import { useLanguage, useWords } from '../../i18n'
 import type { UnsentMessage } from '../../store/unsent'
 import { makeStyles, radius, space } from '../../theme'
+import { KeptPhoto } from './KeptPhoto'
+
+const PHOTO_SIDE = 180
 
 interface BubbleProps {
   own: boolean
   text: string
-  photo?: StoredFile | null
+  photo: ReactNode
   note: string
 }
 
@@ -38,7 +40,7 @@ function Bubble({ own, text, photo, note }: BubbleProps): ReactNode {
   const styles = useStyles()
   return (
     <View testID="bubble" style={[styles.bubble, own ? styles.own : styles.other]}>
-      {photo && <Attachments files={[photo]} side={180} />}
+      {photo}
       {!!text && (
         <Text selectable color={own ? 'onEmerald' : 'text'}>
           {text}
@@ -123,7 +125,7 @@ export function SentMessage({
         <Bubble
           own={own}
           text={message.text}
-          photo={message.photo}
+          photo={message.photo && <Attachments files={[message.photo]} side={PHOTO_SIDE} />}
           note={formatClock(message.createdAt)}
         />
       )}
@@ -133,10 +135,17 @@ export function SentMessage({
 
 export function QueuedMessage({ message }: { message: UnsentMessage }): ReactNode {
   const words = useWords('chat')
-  const { text, photo, refusal } = message
+  const { clientId, text, picked, refusal } = message
+  const share = useSentShares((shares) => shares[clientId])
+  const standing = share === undefined ? words.waiting : words.sending(Math.round(share * 100))
   return (
     <Column gap="xs">
-      <Bubble own text={text} photo={photo} note={refusal ? words.notSent : words.waiting} />
+      <Bubble
+        own
+        text={text}
+        photo={picked && <KeptPhoto fileKey={clientId} label={picked.name} side={PHOTO_SIDE} />}
+        note={refusal ? words.notSent : standing}
+      />
       {!!refusal && (
         <Banner
           tone="red"

@@ -11,6 +11,7 @@ import { useStack } from '../../navigation/hooks'
 import type { RouteProps } from '../../navigation/routes'
 import { confirm } from '../../store/dialog'
 import { MessageInput } from './MessageInput'
+import { StartConsultation } from './StartConsultation'
 import { useThreadTitle } from './ThreadCard'
 import { Transcript } from './Transcript'
 
@@ -42,7 +43,13 @@ function Reply({ thread: { id, status, advisorId, userId } }: { thread: Thread }
   const words = useWords('chat')
   const profile = useProfile()
   const taking = useTakeThread(id)
-  if (status === 'closed') return <Banner tone="grey" message={words.closedNote} />
+  if (status === 'closed')
+    return (
+      <>
+        <Banner tone="grey" message={words.closedNote} />
+        {userId === profile.id && <StartConsultation label={words.startAnother} />}
+      </>
+    )
   if (!advisorId && userId !== profile.id)
     return (
       <Button label={words.desk.take} busy={taking.isPending} onPress={() => taking.mutate()} />
@@ -57,7 +64,8 @@ function Reply({ thread: { id, status, advisorId, userId } }: { thread: Thread }
 
 export function ChatScreen({ route }: RouteProps<'Chat'>): ReactNode {
   const { id } = route.params
-  const thread = useThread(id).data
+  const query = useThread(id)
+  const thread = query.data
   const advising = thread?.advisorId === useProfile().id && thread.status === 'open'
   return (
     <PageFrame
@@ -66,7 +74,7 @@ export function ChatScreen({ route }: RouteProps<'Chat'>): ReactNode {
       actions={advising && <AdvisorActions id={id} />}
       footer={thread && <Reply thread={thread} />}
     >
-      <Transcript threadId={id} />
+      <Transcript threadId={id} thread={query} />
     </PageFrame>
   )
 }

@@ -6,7 +6,7 @@ import { Row } from '../../components/Layout'
 import { RoundButton } from '../../components/RoundButton'
 import { useFieldStyles } from '../../components/TextField'
 import { UploadProgress } from '../../components/UploadField'
-import { queueMessage } from '../../hooks/messages'
+import { queueMessage, queuePhoto } from '../../hooks/outbox'
 import { useUploads } from '../../hooks/uploads'
 import { useWords } from '../../i18n'
 import { useMessageDrafts } from '../../store/drafts'
@@ -18,7 +18,7 @@ export function MessageInput({ threadId }: { threadId: string }): ReactNode {
   const { upload } = useWords('common')
   const { colors } = useTheme()
   const typed = useMessageDrafts((drafts) => drafts[threadId] ?? '')
-  const uploads = useUploads('photo', (photo) => queueMessage(threadId, '', photo))
+  const uploads = useUploads('photo', (file) => queuePhoto(threadId, file))
   const tooLong = typed.trim().length > LIMITS.messageLength
   const type = (text: string): void => useMessageDrafts.setState({ [threadId]: text || undefined })
 

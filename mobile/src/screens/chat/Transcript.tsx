@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native'
-import { bangkokDay, type ChatMessage } from '@saoek/domain'
+import { bangkokDay, type ChatMessage, type Thread } from '@saoek/domain'
 import { useEffect, type ReactNode } from 'react'
-import { FlatList, View } from 'react-native'
-import { Fetched } from '../../components/Fetched'
+import { FlatList, StyleSheet, View } from 'react-native'
+import { Fetched, type Fetchable } from '../../components/Fetched'
 import { Notice } from '../../components/Notice'
 import { Bone, Skeleton } from '../../components/Skeleton'
 import { useMessages } from '../../hooks/messages'
+import { useProfile } from '../../hooks/profile'
 import { markRead } from '../../hooks/threads'
 import { useWords } from '../../i18n'
 import { useUnsent, type UnsentMessage } from '../../store/unsent'
@@ -15,7 +16,25 @@ import { QueuedMessage, SentMessage } from './Bubbles'
 const dayOf = (message?: ChatMessage | UnsentMessage): string | undefined =>
   message && 'seq' in message ? bangkokDay(message.createdAt) : undefined
 
-export function Transcript({ threadId }: { threadId: string }): ReactNode {
+function TranscriptSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      {(['60%', '70%', '45%', '55%'] as const).map((width, index) => (
+        <View key={width} style={index % 2 ? undefined : styles.own}>
+          <Bone width={width} height={56} />
+        </View>
+      ))}
+    </Skeleton>
+  )
+}
+
+interface TranscriptProps {
+  threadId: string
+  /** The thread itself. Without it there is nowhere to write, so its failure shows here too. */
+  thread: Fetchable<Thread>
+}
+
+export function Transcript({ threadId, thread }: TranscriptProps): ReactNode {
   const words = useWords('chat')
   const inset = {
     paddingHorizontal: useContentBox().margin,
@@ -34,30 +53,26 @@ export function Transcript({ threadId }: { threadId: string }): ReactNode {
     if (focused && lastSeq) markRead(threadId)
   }, [focused, lastSeq, threadId])
 
-  const skeleton = (
-    <View style={inset}>
-      <Skeleton>
-        {(['60%', '45%', '70%'] as const).map((width) => (
-          <Bone key={width} width={width} height={56} />
-        ))}
-      </Skeleton>
-    </View>
-  )
+  const own = thread.data?.userId === useProfile().id
   return (
     <Fetched
       query={{
         data: query.data || queued.length ? newestFirst : undefined,
-        error: query.error,
-        refetch: query.refetch,
+        error: query.error ?? thread.error,
+        refetch: () => Promise.all([query.refetch(), thread.refetch()]),
       }}
-      skeleton={skeleton}
+      skeleton={
+        <View style={[inset, styles.atFoot]}>
+          <TranscriptSkeleton />
+        </View>
+      }
     >
       {(messages) =>
         messages.length === 0 ? (
           <Notice
             icon="chatbubble-ellipses-outline"
             title={words.noMessages}
-            body={words.firstMessage}
+            body={own && thread.data?.status === 'open' ? words.firstMessage : undefined}
           />
         ) : (
           <FlatList
@@ -83,3 +98,8 @@ export function Transcript({ threadId }: { threadId: string }): ReactNode {
     </Fetched>
   )
 }
+
+const styles = StyleSheet.create({
+  atFoot: { flex: 1, justifyContent: 'flex-end' },
+  own: { alignItems: 'flex-end' },
+})

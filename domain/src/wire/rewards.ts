@@ -93,6 +93,7 @@ export const createReward = endpoint({
   access: ['ops'],
   body: RewardForm,
   reply: Reward,
+  idempotent: true,
 })
 
 export const changeReward = endpoint({

@@ -54,11 +54,11 @@ export function useStoreReward(
   id: string | undefined,
   before: Partial<RewardForm>,
 ): Change<RewardForm> {
-  return useChange(
-    (body: RewardForm) =>
+  return useCreate(
+    (body: RewardForm, idempotencyKey) =>
       id
         ? call(changeReward, { params: { id }, body: changedFields(before, body) })
-        : call(createReward, { body }),
+        : call(createReward, { body, idempotencyKey }),
     POINTS,
   )
 }

@@ -45,9 +45,10 @@ export function rewardRoutes(router: Router, backend: Backend): void {
   )
 
   serve(router, listAllRewards, ({ language, query }) => pageOfRewards(db, 'all', language, query))
-  serve(router, createReward, async ({ body, language }) =>
-    insertReward(db, await withPictures(body), language),
-  )
+  serve(router, createReward, async (call) => {
+    const fields = await withPictures(call.body)
+    return act(backend, call, (acting) => insertReward(acting.db, fields, call.language))
+  })
   serve(router, changeReward, async ({ params, body, language }) => {
     const reward = await updateReward(db, params.id, await withPictures(body), language)
     if (!reward) throw refusePlanning(404, 'reward_not_found')

@@ -37,5 +37,9 @@ export const en = {
     active: 'On offer',
     hidden: 'Hidden',
     handOver: 'Mark as handed over',
+    handOverTitle: 'Has it been handed over?',
+    handOverBody: (reward: string, customer: string): string =>
+      `${reward}, for ${customer}. This cannot be undone.`,
+    empty: 'No redemptions here',
   },
 }

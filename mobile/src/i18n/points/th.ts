@@ -38,5 +38,8 @@ export const th: typeof en = {
     active: 'เปิดให้แลก',
     hidden: 'ซ่อนอยู่',
     handOver: 'บันทึกว่าส่งมอบแล้ว',
+    handOverTitle: 'ส่งมอบของรางวัลแล้วใช่ไหม',
+    handOverBody: (reward, customer) => `${reward} ของคุณ ${customer} เมื่อบันทึกแล้วจะแก้ไขไม่ได้`,
+    empty: 'ไม่มีรายการแลกในคิวนี้',
   },
 }

@@ -1,4 +1,4 @@
-import type { RedemptionStatus } from '@saoek/domain'
+import type { Redemption, RedemptionStatus } from '@saoek/domain'
 import { useState, type ReactNode } from 'react'
 import { Button } from '../../components/Button'
 import { ContactLine } from '../../components/ContactLine'
@@ -7,6 +7,9 @@ import { Notice } from '../../components/Notice'
 import { StatusFilter } from '../../components/StatusFilter'
 import { useHandOver, useRedemptionQueue } from '../../hooks/rewards'
 import { useWords } from '../../i18n'
+import { useOnline } from '../../lib/connection'
+import { toast } from '../../lib/feedback'
+import { confirm } from '../../store/dialog'
 import { RedemptionCard } from './RewardCards'
 
 export function RedemptionDeskScreen(): ReactNode {
@@ -14,6 +17,20 @@ export function RedemptionDeskScreen(): ReactNode {
   const { customer } = useWords('projects')
   const [status, setStatus] = useState<RedemptionStatus>()
   const handOver = useHandOver()
+  const online = useOnline()
+
+  async function askToHandOver({ id, name, owner }: Redemption): Promise<void> {
+    const { handOverTitle, handOverBody, handOver: confirmLabel } = words.desk
+    if (
+      await confirm({
+        title: handOverTitle,
+        body: handOverBody(name, owner.displayName),
+        confirmLabel,
+      })
+    )
+      handOver.mutate(id, { onSuccess: () => toast.done(words.statuses.handed_over) })
+  }
+
   return (
     <ListPage
       title={words.desk.redemptions}
@@ -27,13 +44,15 @@ export function RedemptionDeskScreen(): ReactNode {
               small
               variant="outlined"
               label={words.desk.handOver}
-              disabled={handOver.isPending}
-              onPress={() => handOver.mutate(redemption.id)}
+              spoken={`${words.desk.handOver}: ${redemption.name}`}
+              busy={handOver.isPending && handOver.variables === redemption.id}
+              disabled={!online}
+              onPress={() => askToHandOver(redemption)}
             />
           )}
         </RedemptionCard>
       )}
-      empty={<Notice icon="gift-outline" title={words.noneRedeemed} />}
+      empty={<Notice icon="gift-outline" title={words.desk.empty} />}
     />
   )
 }

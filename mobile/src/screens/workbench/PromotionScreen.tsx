@@ -23,6 +23,7 @@ export function PromotionScreen(): ReactNode {
       submitLabel={words.send}
       doneMessage={words.sent}
     >
+      <Banner tone="amber" message={words.warning} />
       <Card>
         {PromotionForm.keyof().options.map((name) => (
           <FormText
@@ -34,7 +35,6 @@ export function PromotionScreen(): ReactNode {
           />
         ))}
       </Card>
-      <Banner tone="amber" message={words.warning} />
     </FormPage>
   )
 }

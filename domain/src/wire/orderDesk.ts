@@ -23,7 +23,7 @@ export type DeskOrder = z.infer<typeof DeskOrder>
 
 export const DeskQuery = PageQuery.extend({
   status: OrderStatus.optional(),
-  needs: z.enum(['refund', 'tax_invoice']).optional(),
+  needs: z.enum(['shipping', 'refund', 'tax_invoice']).optional(),
   q: optionalText(LIMITS.searchLength).optional(),
 })
 export type DeskQuery = z.infer<typeof DeskQuery>

@@ -17,6 +17,7 @@ const DESK_ORDER = `${ORDER},
    FROM accounts WHERE accounts.id = user_id) AS buyer`
 
 const NEEDS = {
+  shipping: `status = 'paid' AND kind = 'cart'`,
   refund: `refund_state = 'pending'`,
   tax_invoice: `tax_invoice IS NOT NULL AND status IN ('paid', 'shipped', 'delivered')`,
 }

@@ -109,6 +109,7 @@ test('finds an order by number, name or phone, and lists requests for a tax invo
     { q: 'ชาย' },
     { q: '%' },
     { q: '065-000-1111', status: 'paid' },
+    { q: order.number, needs: 'shipping' },
     { needs: 'tax_invoice' },
   ] as const) {
     expect((await ops.call(listDeskOrders, { query })).items).toMatchObject([
@@ -127,6 +128,7 @@ test('a priced job is paid through the same checkout, and earns points when it i
   expect((await pay(buyer, await place(), 'declined')).body.code).toBe('card_declined')
   const { body: order } = await pay(buyer, await place())
   expect(order).toMatchObject({ status: 'paid', kind: 'job', address: null })
+  expect((await ops.get('/ops/orders', { q: order.number, needs: 'shipping' })).body.total).toBe(0)
   expect((await buyer.get(`/jobs/${job.id}`)).body.status).toBe('scheduled')
   expect((await buyer.post(`/orders/${order.id}/cancel`)).body.code).toBe('cannot_cancel')
   await ops.post(`/ops/jobs/${job.id}/milestones`, { title: 'Mend', weight: 1, status: 'done' })

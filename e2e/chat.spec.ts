@@ -78,7 +78,7 @@ test('a photo attached offline outlives a restart, and is sent once and in its t
   const { id } = (await owner.post('/threads', { topic: 'general' })).body
   const page = await openAs(owner, `/consultations/${id}`)
   await expect
-    .poll(() => page.evaluate(() => localStorage['saoek.cache'] ?? ''))
+    .poll(() => page.evaluate(() => Object.values(localStorage).join()))
     .toContain('chatRoomId')
 
   let reachable = /^$/

@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest'
 import {
   Day,
   formatBaht,
+  formatForField,
   formatPrice,
   messagesIn,
   Phone,
@@ -41,7 +42,9 @@ describe('numbers as people type them', () => {
     const amounts = fc.bigInt(0n, 10n ** 14n - 1n).map((satang) => toBaht(`${satang}e-2`))
     fc.assert(
       fc.property(amounts, (baht) =>
-        [formatBaht, formatPrice].every((format) => typedBaht().parse(format(baht)) === baht),
+        [formatBaht, formatPrice, formatForField].every(
+          (format) => typedBaht().parse(format(baht)) === baht,
+        ),
       ),
       { seed: 1 },
     )

@@ -37,6 +37,11 @@ export function formatPrice(amount: Amount): string {
   return formatBaht(amount).replace(/\.00$/, '')
 }
 
+/** "1250" or "12.50", to be edited. A comma would be left misplaced by a digit added or removed. */
+export function formatForField(amount: Amount): string {
+  return toBaht(amount).replace(/\.00$/, '')
+}
+
 /** "1,200" or "86.4" */
 export function formatQuantity(value: Amount, places = 2): string {
   return groupDigits(new Exact(value).toDecimalPlaces(places).toFixed())

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react'
 import { isRefusal } from '../api/failure'
 import { Fetched, type Fetchable } from './Fetched'
+import { RecordsSkeleton } from './RecordsSkeleton'
+import { DetailSkeleton } from './Skeleton'
 
 interface FetchedRecordProps<Row, Whole extends Row> {
   query: Fetchable<Whole>
   /** What the list that opened it knew. */
   row: Row | undefined
-  skeleton?: ReactNode
   children: (known: Row) => ReactNode
 }
 
@@ -14,11 +15,23 @@ interface FetchedRecordProps<Row, Whole extends Row> {
 export function FetchedRecord<Row, Whole extends Row>({
   query,
   row,
-  ...rest
+  children,
 }: FetchedRecordProps<Row, Whole>): ReactNode {
   const { data, error, refetch } = query
   const fromRow = !data && row && !isRefusal(error)
-  return <Fetched<Row> {...rest} query={fromRow ? { data: row, error: null, refetch } : query} />
+  return (
+    <Fetched<Row>
+      query={fromRow ? { data: row, error: null, refetch } : query}
+      skeleton={
+        <>
+          <RecordsSkeleton rows={1} />
+          <DetailSkeleton />
+        </>
+      }
+    >
+      {children}
+    </Fetched>
+  )
 }
 
 /** The part of a `FetchedRecord` that its row lacks, or why that part has not come. */

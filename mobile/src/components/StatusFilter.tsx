@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react'
 import { useWords } from '../i18n'
+import { useContentBox } from '../theme'
 import { Chip } from './Chip'
+import { ChipCloud } from './Choices'
 import { Rail } from './Rail'
+
+const DESK_WIDTH = 720
 
 interface StatusFilterProps<T extends string> {
   statuses: Record<T, string>
@@ -15,8 +19,10 @@ export function StatusFilter<T extends string>({
   onChange,
 }: StatusFilterProps<T>): ReactNode {
   const { all } = useWords('common')
+  // At a desk there is room for every chip, and a mouse does not scroll sideways.
+  const Chips = useContentBox().width < DESK_WIDTH ? Rail : ChipCloud
   return (
-    <Rail>
+    <Chips>
       {[undefined, ...(Object.keys(statuses) as T[])].map((status) => (
         <Chip
           key={status ?? 'all'}
@@ -26,6 +32,6 @@ export function StatusFilter<T extends string>({
           onPress={() => onChange(status)}
         />
       ))}
-    </Rail>
+    </Chips>
   )
 }

@@ -19,13 +19,15 @@ export interface TimelineStep {
   state: keyof typeof MARKS
   caption?: string
   detail?: ReactNode
+  /** A round button at the right. */
+  action?: ReactNode
 }
 
 export function Timeline({ steps }: { steps: TimelineStep[] }): ReactNode {
   const styles = useStyles()
   return (
     <View role="list">
-      {steps.map(({ title, state, caption, detail }, index) => {
+      {steps.map(({ title, state, caption, detail, action }, index) => {
         const last = index === steps.length - 1
         return (
           <View key={index} role="listitem" style={styles.step}>
@@ -44,6 +46,7 @@ export function Timeline({ steps }: { steps: TimelineStep[] }): ReactNode {
               )}
               {detail}
             </Column>
+            {!!action && <View style={styles.action}>{action}</View>}
           </View>
         )
       })}
@@ -72,5 +75,6 @@ const useStyles = makeStyles(({ colors }) => ({
   track: { alignItems: 'center' },
   thread: { flex: 1, width: 2, borderRadius: 1, backgroundColor: colors.skeleton },
   passed: { backgroundColor: colors.emerald },
+  action: { marginHorizontal: -space.sm },
   spaced: { paddingBottom: space.lg },
 }))

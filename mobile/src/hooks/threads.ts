@@ -78,6 +78,8 @@ export function useAvailability(): UseQueryResult<Availability> {
   return useQuery({
     queryKey: threadKeys.availability,
     queryFn: ({ signal }) => call(getAvailability, { signal }),
+    // Its switch has no button to try again, and another device can turn it.
+    refetchInterval: STAFF_QUEUE.refetchInterval,
   })
 }
 

@@ -24,10 +24,12 @@ export const en = {
   noHistory: 'No points yet',
   noHistoryBody: 'Your first points arrive when an order is delivered.',
   noneRedeemed: 'Nothing redeemed yet',
+  noneRedeemedBody: 'Pick something under Rewards, and follow it here.',
   desk: {
     rewards: 'Rewards',
     redemptions: 'Redemptions',
     add: 'Add a reward',
+    addFirst: 'Add one, and homeowners can redeem it with their points.',
     edit: 'Edit reward',
     nameTh: 'Name in Thai',
     nameEn: 'Name in English',

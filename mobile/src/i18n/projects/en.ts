@@ -21,6 +21,7 @@ export const en = {
   details: 'Details',
   type: 'Job type',
   address: 'Site address',
+  savedAddress: 'Or use a saved address',
   notes: 'What needs doing',
   requestedOn: 'Requested on',
   customer: 'Customer',

@@ -23,6 +23,7 @@ export const th: typeof en = {
   details: 'รายละเอียด',
   type: 'ประเภทงาน',
   address: 'ที่อยู่หน้างาน',
+  savedAddress: 'หรือใช้ที่อยู่ที่บันทึกไว้',
   notes: 'งานที่ต้องการ',
   requestedOn: 'วันที่ขอ',
   customer: 'ลูกค้า',

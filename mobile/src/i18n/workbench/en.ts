@@ -14,6 +14,9 @@ export const en = {
     OpsRates: { label: 'Rate table', hint: 'Building cost a square metre' },
     OpsPromotion: { label: 'Send a promotion', hint: 'To every homeowner’s inbox' },
   },
+  emptyQueue: 'New work appears here by itself.',
+  showAll: 'Show all',
+  noOrders: 'No orders yet',
   trackingCorrections: 'Tracking edits',
   promotion: {
     titleTh: 'Title in Thai',

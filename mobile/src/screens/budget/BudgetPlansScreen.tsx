@@ -6,6 +6,7 @@ import { Line } from '../../components/Line'
 import { ListPage } from '../../components/ListPage'
 import { Notice } from '../../components/Notice'
 import { RecordCard } from '../../components/RecordCard'
+import { RecordsSkeleton } from '../../components/RecordsSkeleton'
 import { useBudgetPlans, useRates } from '../../hooks/budget'
 import { useLanguage, useWords } from '../../i18n'
 import { useStack } from '../../navigation/hooks'
@@ -47,6 +48,7 @@ export function BudgetPlansScreen(): ReactNode {
       caption={words.caption}
       captionIcon="calculator-outline"
       query={useBudgetPlans()}
+      skeleton={<RecordsSkeleton foot={20} />}
       renderItem={(plan) => <PlanCard plan={plan} />}
       empty={<Notice icon="calculator-outline" title={words.emptyTitle} body={words.emptyBody} />}
       footer={<Button icon="add" label={words.newPlan} onPress={() => navigate('NewBudgetPlan')} />}

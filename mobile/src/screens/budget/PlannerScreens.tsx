@@ -1,9 +1,10 @@
 import { DEFAULT_CONTINGENCY_PCT, JobType } from '@saoek/domain'
 import type { ReactNode } from 'react'
-import { FetchedScreen } from '../../components/FetchedScreen'
+import { FetchedForm } from '../../components/FetchedForm'
 import { useBudgetPlan, useRates } from '../../hooks/budget'
 import { useWords } from '../../i18n'
 import type { RouteProps } from '../../navigation/routes'
+import { typedFrom } from './planForm'
 import { Planner } from './Planner'
 
 export function NewBudgetPlanScreen({ route: { params } }: RouteProps<'NewBudgetPlan'>): ReactNode {
@@ -17,14 +18,14 @@ export function NewBudgetPlanScreen({ route: { params } }: RouteProps<'NewBudget
     contingencyPct: String(DEFAULT_CONTINGENCY_PCT),
   }
   return (
-    <FetchedScreen title={words.planner} query={useRates()}>
+    <FetchedForm title={words.planner} query={useRates()}>
       {(rates) => (
         <Planner
           rates={rates}
           start={{ ...start, tier: 'standard', ratePerM2THB: rates[jobType].standard }}
         />
       )}
-    </FetchedScreen>
+    </FetchedForm>
   )
 }
 
@@ -32,12 +33,12 @@ export function BudgetPlanScreen({ route }: RouteProps<'BudgetPlan'>): ReactNode
   const words = useWords('budget')
   const ratesQuery = useRates()
   return (
-    <FetchedScreen title={words.planner} query={useBudgetPlan(route.params.id)}>
+    <FetchedForm title={words.planner} query={useBudgetPlan(route.params.id)}>
       {(plan) => (
-        <FetchedScreen title={words.planner} query={ratesQuery}>
-          {(rates) => <Planner rates={rates} start={plan} plan={plan} />}
-        </FetchedScreen>
+        <FetchedForm title={words.planner} query={ratesQuery}>
+          {(rates) => <Planner rates={rates} start={typedFrom(plan)} plan={plan} />}
+        </FetchedForm>
       )}
-    </FetchedScreen>
+    </FetchedForm>
   )
 }

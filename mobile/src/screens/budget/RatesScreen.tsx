@@ -1,7 +1,7 @@
-import { JobType, RateTableForm, Tier, type RateTable } from '@saoek/domain'
+import { formatForField, JobType, RateTableForm, Tier, type RateTable } from '@saoek/domain'
 import type { ReactNode } from 'react'
 import { Banner } from '../../components/Banner'
-import { FetchedScreen } from '../../components/FetchedScreen'
+import { FetchedForm } from '../../components/FetchedForm'
 import { FormText } from '../../components/FormFields'
 import { FormPage } from '../../components/FormPage'
 import { Row } from '../../components/Layout'
@@ -10,10 +10,19 @@ import { useRatesToEdit, useSetRates } from '../../hooks/budget'
 import { useCheckedForm } from '../../hooks/forms'
 import { useWords } from '../../i18n'
 
+function fieldsOf(rates: RateTable): Partial<RateTable> {
+  return Object.fromEntries(
+    JobType.options.map((type) => [
+      type,
+      Object.fromEntries(Tier.options.map((tier) => [tier, formatForField(rates[type][tier])])),
+    ]),
+  )
+}
+
 function RatesForm({ rates }: { rates: RateTable }): ReactNode {
   const { rates: words } = useWords('budget')
   const { jobTypes, tiers } = useWords('common')
-  const form = useCheckedForm(RateTableForm, rates)
+  const form = useCheckedForm(RateTableForm, fieldsOf(rates))
   return (
     <FormPage
       title={words.title}
@@ -46,8 +55,8 @@ function RatesForm({ rates }: { rates: RateTable }): ReactNode {
 
 export function RatesScreen(): ReactNode {
   return (
-    <FetchedScreen title={useWords('budget').rates.title} query={useRatesToEdit()}>
+    <FetchedForm title={useWords('budget').rates.title} query={useRatesToEdit()}>
       {(rates) => <RatesForm rates={rates} />}
-    </FetchedScreen>
+    </FetchedForm>
   )
 }

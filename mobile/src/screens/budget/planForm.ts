@@ -2,6 +2,7 @@
 import {
   budgetBreakdown,
   BudgetPlanForm,
+  formatForField,
   type Baht,
   type BudgetBreakdown,
   type BudgetPlan,
@@ -12,6 +13,11 @@ import type { z } from 'zod'
 import { readableLines } from './LinesEditor'
 
 export type TypedPlan = z.input<typeof BudgetPlanForm>
+
+export function typedFrom(plan: BudgetPlan): TypedPlan {
+  const lines = plan.lines.map((line) => ({ ...line, unitPrice: formatForField(line.unitPrice) }))
+  return { ...plan, lines }
+}
 
 /** What the form adds up to as it is typed. A number that cannot be read counts as 0. */
 export function useLiveBreakdown(): BudgetBreakdown &

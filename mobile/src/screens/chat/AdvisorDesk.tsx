@@ -2,11 +2,12 @@ import type { ThreadQueue } from '@saoek/domain'
 import { useState, type ReactNode } from 'react'
 import { Card } from '../../components/Card'
 import { ListPage } from '../../components/ListPage'
-import { Notice } from '../../components/Notice'
+import { RecordsSkeleton } from '../../components/RecordsSkeleton'
 import { Segments } from '../../components/Segments'
 import { Toggle } from '../../components/Toggle'
 import { useAvailability, useSetAvailability, useThreadQueue } from '../../hooks/threads'
 import { useWords } from '../../i18n'
+import { EmptyQueue } from '../workbench/EmptyQueue'
 import { ThreadCard } from './ThreadCard'
 
 export function AdvisorDesk({ title }: { title: string }): ReactNode {
@@ -35,8 +36,9 @@ export function AdvisorDesk({ title }: { title: string }): ReactNode {
         </>
       }
       query={useThreadQueue(queue)}
+      skeleton={<RecordsSkeleton />}
       renderItem={(thread) => <ThreadCard thread={thread} />}
-      empty={<Notice icon="checkmark-done-outline" title={words.empty} />}
+      empty={<EmptyQueue icon="checkmark-done-outline" title={words.empty} />}
     />
   )
 }

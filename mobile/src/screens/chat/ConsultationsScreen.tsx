@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { ListPage } from '../../components/ListPage'
 import { Notice } from '../../components/Notice'
+import { RecordsSkeleton } from '../../components/RecordsSkeleton'
 import { useThreads } from '../../hooks/threads'
 import { useWords } from '../../i18n'
 import { StartConsultation } from './StartConsultation'
@@ -14,6 +15,7 @@ export function ConsultationsScreen(): ReactNode {
       caption={words.caption}
       captionIcon="chatbubbles-outline"
       query={useThreads()}
+      skeleton={<RecordsSkeleton />}
       renderItem={(thread) => <ThreadCard thread={thread} />}
       empty={<Notice icon="chatbubbles-outline" title={words.emptyTitle} body={words.emptyBody} />}
       footer={<StartConsultation label={words.start} />}

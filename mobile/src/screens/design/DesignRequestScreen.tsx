@@ -13,10 +13,10 @@ import { DangerLink } from '../../components/DangerLink'
 import { FetchedRecord, Remainder } from '../../components/FetchedRecord'
 import { Line } from '../../components/Line'
 import { Page } from '../../components/Page'
+import { Passage } from '../../components/Passage'
 import { Section } from '../../components/Section'
 import { SheetButton } from '../../components/SheetButton'
 import { Bone, Skeleton } from '../../components/Skeleton'
-import { Text } from '../../components/Text'
 import {
   listedDesignRequest,
   useCancelDesignRequest,
@@ -27,8 +27,12 @@ import { useWords } from '../../i18n'
 import type { RouteProps } from '../../navigation/routes'
 import { DeliverablesSheet, DesignQuoteSheet } from './DesignerSheets'
 import { IdeaReference } from './IdeaReference'
-import { QuoteCard } from './QuoteCard'
+import { awaitsPayment, PayQuoteButton, QuoteCard } from './QuoteCard'
 import { RequestCard } from './RequestCard'
+
+function withPayment(request: DesignRequestSummary): DesignRequestSummary & { paid: boolean } {
+  return { ...request, paid: takesDeliverables(request.status) }
+}
 
 function Brief({
   request,
@@ -47,7 +51,7 @@ function Brief({
         <Line label={words.scope} value={words.scopes[request.scope]} />
         <Line label={words.size} value={`${formatQuantity(request.sizeM2)} ${squareMetres}`} />
         <Line label={words.household} value={String(request.householdSize)} />
-        {!!request.notes && <Text selectable>{request.notes}</Text>}
+        <Passage label={words.notes} text={request.notes} />
         {photos}
       </Card>
     </Section>
@@ -80,12 +84,19 @@ export function DesignRequestScreen({ route, navigation }: RouteProps<'DesignReq
   const row = listedDesignRequest(id)
   const known = query.data ?? row
   const own = known?.userId === useProfile().id
+
+  function footerOf(request: DesignRequestSummary): ReactNode {
+    if (!own) return request.status !== 'cancelled' && <DesignerAction request={request} />
+    const accept = (): void => navigation.navigate('Checkout', { designRequestId: id })
+    return (
+      awaitsPayment(withPayment(request)) && (
+        <PayQuoteButton orderId={request.orderId} onAccept={accept} />
+      )
+    )
+  }
+
   return (
-    <Page
-      title={words.request}
-      onRefresh={query.refetch}
-      footer={known && !own && <DesignerAction request={known} />}
-    >
+    <Page title={words.request} onRefresh={query.refetch} footer={known && footerOf(known)}>
       <FetchedRecord query={query} row={row}>
         {(request) => (
           <>
@@ -93,11 +104,7 @@ export function DesignRequestScreen({ route, navigation }: RouteProps<'DesignReq
             {own && request.status === 'submitted' && (
               <Banner icon="time-outline" message={words.awaitingQuote} />
             )}
-            <QuoteCard
-              work={request}
-              paid={takesDeliverables(request.status)}
-              onAccept={() => navigation.navigate('Checkout', { designRequestId: id })}
-            />
+            <QuoteCard work={withPayment(request)} />
             {request.status === 'delivered' && (
               <Section title={words.files}>
                 <Card>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { Button } from '../../components/Button'
 import { ListPage } from '../../components/ListPage'
 import { Notice } from '../../components/Notice'
+import { RecordsSkeleton } from '../../components/RecordsSkeleton'
 import { useDesignRequests } from '../../hooks/designRequests'
 import { useWords } from '../../i18n'
 import type { RouteProps } from '../../navigation/routes'
@@ -15,6 +16,7 @@ export function DesignRequestsScreen({ navigation }: RouteProps<'DesignRequests'
       caption={words.caption}
       captionIcon="color-palette-outline"
       query={useDesignRequests()}
+      skeleton={<RecordsSkeleton />}
       renderItem={(request) => (
         <RequestCard
           request={request}

@@ -1,4 +1,9 @@
-import { DeliverablesForm, DesignQuoteForm, type DesignRequestSummary } from '@saoek/domain'
+import {
+  DeliverablesForm,
+  DesignQuoteForm,
+  formatForField,
+  type DesignRequestSummary,
+} from '@saoek/domain'
 import { useState, type ReactNode } from 'react'
 import { FormText } from '../../components/FormFields'
 import { FormSheet } from '../../components/FormSheet'
@@ -16,7 +21,7 @@ export function DesignQuoteSheet({ request, onClose }: DesignerSheetProps): Reac
   const words = useWords('design')
   const { sendQuote, quoteSent } = words.desk
   const form = useCheckedForm(DesignQuoteForm, {
-    quoteTHB: request.quoteTHB ?? '',
+    quoteTHB: request.quoteTHB ? formatForField(request.quoteTHB) : '',
     quoteDays: request.quoteDays ?? '',
   })
   return (

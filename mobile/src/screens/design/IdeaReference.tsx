@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { isRefusal } from '../../api/failure'
 import { Choices } from '../../components/Choices'
 import { RecordCard } from '../../components/RecordCard'
 import { useIdea } from '../../hooks/ideas'
@@ -13,24 +14,20 @@ export function IdeaReference({ id, onRemove }: { id: string; onRemove?: () => v
   const words = useWords('design')
   const { removeNamed } = useWords('common')
   const stack = useStack()
-  const idea = useIdea(id).data
-  if (!idea) return null
+  const { data: idea, error } = useIdea(id)
+  // The card keeps its place and its cross while the idea is loading, or gone.
+  const title = idea?.title ?? (isRefusal(error) ? words.ideaGone : words.idea)
   return (
     <RecordCard
-      leading={<IdeaThumb idea={idea} />}
-      title={idea.title}
-      lines={[words.idea]}
+      leading={<IdeaThumb idea={idea ?? { pictures: [] }} />}
+      title={title}
+      lines={[title !== words.idea && words.idea]}
       trailing={
         onRemove && (
-          <RoundButton
-            variant="bare"
-            icon="close"
-            label={removeNamed(idea.title)}
-            onPress={onRemove}
-          />
+          <RoundButton variant="bare" icon="close" label={removeNamed(title)} onPress={onRemove} />
         )
       }
-      onPress={onRemove ? undefined : () => stack.push('Idea', { id })}
+      onPress={onRemove || !idea ? undefined : () => stack.push('Idea', { id })}
     />
   )
 }

@@ -7,42 +7,54 @@ import { useProfile } from '../../hooks/profile'
 import { useWords } from '../../i18n'
 import { useStack } from '../../navigation/hooks'
 
-interface QuoteCardProps {
-  /** A design request or a job. */
-  work: {
-    userId: string
-    status: string
-    quoteTHB: string | null
-    quoteDays?: number | null
-    orderId: string | null
-  }
+/** A design request or a job. */
+interface QuotedWork {
+  userId: string
+  status: string
+  quoteTHB: string | null
+  quoteDays?: number | null
+  orderId: string | null
   paid: boolean
-  onAccept: () => void
 }
 
-export function QuoteCard({
-  work: { userId, status, quoteTHB, quoteDays, orderId },
-  paid,
-  onAccept,
-}: QuoteCardProps): ReactNode {
+export function awaitsPayment({ quoteTHB, paid, status }: QuotedWork): boolean {
+  return !!quoteTHB && !paid && status !== 'cancelled'
+}
+
+export function QuoteCard({ work }: { work: QuotedWork }): ReactNode {
   const words = useWords('design')
   const { navigate } = useStack()
+  const { userId, quoteTHB, quoteDays, orderId, paid } = work
   const own = userId === useProfile().id
-  const payable = own && !paid && status !== 'cancelled'
   if (!quoteTHB) return null
+  const unpaid = awaitsPayment(work)
   return (
     <Card>
       <Line total label={words.quote} value={formatBaht(quoteTHB)} color="green" />
       {!!quoteDays && <Line label={words.days} value={String(quoteDays)} />}
-      {payable && !orderId && <Button label={words.accept} onPress={onAccept} />}
-      {own && !!orderId && (
+      {(paid || unpaid) && <Line label={words.payment} value={paid ? words.paid : words.unpaid} />}
+      {own && !!orderId && !unpaid && (
         <Button
           small
-          variant={payable ? 'filled' : 'outlined'}
-          label={payable ? words.finishPaying : words.viewOrder}
+          variant="outlined"
+          label={words.viewOrder}
           onPress={() => navigate('Order', { id: orderId })}
         />
       )}
     </Card>
   )
+}
+
+/** For the owner of work that awaits payment. */
+export function PayQuoteButton({
+  orderId,
+  onAccept,
+}: {
+  orderId: string | null
+  onAccept: () => void
+}): ReactNode {
+  const words = useWords('design')
+  const { navigate } = useStack()
+  if (!orderId) return <Button label={words.accept} onPress={onAccept} />
+  return <Button label={words.finishPaying} onPress={() => navigate('Order', { id: orderId })} />
 }

@@ -1,3 +1,5 @@
+'use no memo'
+
 import {
   LoanDecisionForm,
   LoanDocumentsForm,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { Button } from '../../components/Button'
 import { ListPage } from '../../components/ListPage'
 import { Notice } from '../../components/Notice'
+import { RecordsSkeleton } from '../../components/RecordsSkeleton'
 import { useLoans } from '../../hooks/loans'
 import { useWords } from '../../i18n'
 import type { RouteProps } from '../../navigation/routes'
@@ -15,6 +16,7 @@ export function LoansScreen({ navigation }: RouteProps<'Loans'>): ReactNode {
       caption={words.caption}
       captionIcon="wallet-outline"
       query={useLoans()}
+      skeleton={<RecordsSkeleton rows={1} />}
       renderItem={(loan) => (
         <LoanCard loan={loan} onPress={() => navigation.navigate('Loan', { id: loan.id })} />
       )}

@@ -16,6 +16,7 @@ const MARKS: Record<NotifyType, { name: IconName; tone: Tone }> = {
   project: { name: 'hammer-outline', tone: 'blue' },
   promotions: { name: 'pricetag-outline', tone: 'red' },
 }
+const DESIGN_MARK = { name: 'color-palette-outline', tone: 'green' } as const
 
 export function NotificationRow({
   notification,
@@ -27,14 +28,14 @@ export function NotificationRow({
   const styles = useStyles()
   const { notifications: words } = useWords('account')
   const language = useLanguage()
-  const { type, title, body, read, createdAt } = notification
+  const { type, targetType, title, body, read, createdAt } = notification
   return (
     <Tap
       label={[!read && words.unreadMark, title, body].filter(Boolean).join('. ')}
       onPress={() => openNotification(notification)}
       style={styles.row}
     >
-      <IconSquare {...MARKS[type]} />
+      <IconSquare {...(targetType === 'design_request' ? DESIGN_MARK : MARKS[type])} />
       <Column gap="none" grow>
         <Text strong={!read}>{title}</Text>
         {!!body && (

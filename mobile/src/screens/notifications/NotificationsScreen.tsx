@@ -2,6 +2,7 @@ import type { ReactNode } from 'react'
 import { Card } from '../../components/Card'
 import { ListPage } from '../../components/ListPage'
 import { Notice } from '../../components/Notice'
+import { RecordsSkeleton } from '../../components/RecordsSkeleton'
 import { RoundButton } from '../../components/RoundButton'
 import { useMarkAllRead, useNotifications, useUnreadCount } from '../../hooks/notifications'
 import { useWords } from '../../i18n'
@@ -25,6 +26,7 @@ export function NotificationsScreen(): ReactNode {
         />
       }
       query={useNotifications()}
+      skeleton={<RecordsSkeleton rows={4} square={36} />}
       renderItem={(notification) => (
         <Card flush>
           <NotificationRow notification={notification} />

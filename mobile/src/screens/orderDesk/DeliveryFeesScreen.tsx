@@ -1,4 +1,10 @@
-import { DeliveryRuleForm, formatPrice, groupDigits, type DeliveryRule } from '@saoek/domain'
+import {
+  DeliveryRuleForm,
+  formatForField,
+  formatPrice,
+  groupDigits,
+  type DeliveryRule,
+} from '@saoek/domain'
 import { useState, type ReactNode } from 'react'
 import { Card } from '../../components/Card'
 import { Fetched } from '../../components/Fetched'
@@ -15,7 +21,12 @@ import { useWords } from '../../i18n'
 
 function RuleSheet({ rule, onClose }: { rule: DeliveryRule; onClose: () => void }): ReactNode {
   const { fees: words } = useWords('orders')
-  const form = useCheckedForm(DeliveryRuleForm, rule)
+  const form = useCheckedForm(DeliveryRuleForm, {
+    ...rule,
+    baseFeeTHB: formatForField(rule.baseFeeTHB),
+    per100KgTHB: formatForField(rule.per100KgTHB),
+    freeFromTHB: rule.freeFromTHB && formatForField(rule.freeFromTHB),
+  })
   const { control } = form
   return (
     <FormSheet

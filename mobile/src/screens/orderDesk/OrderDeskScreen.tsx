@@ -1,7 +1,7 @@
 import { groupDigits, type DeskOrder, type OrderStatus } from '@saoek/domain'
 import { useCallback, useState, type ReactNode } from 'react'
 import { ListPage } from '../../components/ListPage'
-import { Notice } from '../../components/Notice'
+import { RecordsSkeleton } from '../../components/RecordsSkeleton'
 import { SearchBox } from '../../components/SearchBox'
 import { StatusFilter } from '../../components/StatusFilter'
 import { useDeskOrders, type DeskFilter } from '../../hooks/orderDesk'
@@ -9,23 +9,27 @@ import { useSettled } from '../../hooks/useSettled'
 import { useWords } from '../../i18n'
 import type { RouteProps } from '../../navigation/routes'
 import { OrderCard } from '../orders/OrderCard'
+import { EmptyQueue } from '../workbench/EmptyQueue'
 
 type DeskView = OrderStatus | DeskFilter['needs']
 
 function filterOf(view: DeskView): DeskFilter {
-  return view === 'refund' || view === 'tax_invoice' ? { needs: view } : { status: view }
+  return view === 'shipping' || view === 'refund' || view === 'tax_invoice'
+    ? { needs: view }
+    : { status: view }
 }
 
 export function OrderDeskScreen({ navigation }: RouteProps<'OpsOrders'>): ReactNode {
-  const { desk: words, statuses, refundPending, noneMatch, showAll } = useWords('orders')
+  const { desk: words, statuses, refundPending, noneMatch } = useWords('orders')
+  const { noOrders, tools } = useWords('workbench')
   const [view, setView] = useState<DeskView>()
   const [typed, setTyped] = useState('')
   const q = useSettled(typed.trim(), 300)
   const query = useDeskOrders({ ...filterOf(view), q })
   const total = query.data?.pages[0].total
-  const { shipped, delivered, pending_payment, cancelled, refunded } = statuses
+  const { paid, shipped, delivered, pending_payment, cancelled, refunded } = statuses
   const urgent = {
-    paid: words.toShip,
+    shipping: words.toShip,
     shipped,
     refund: refundPending,
     tax_invoice: words.taxInvoices,
@@ -52,13 +56,13 @@ export function OrderDeskScreen({ navigation }: RouteProps<'OpsOrders'>): ReactN
   return (
     <ListPage
       title={words.title}
-      caption={words.caption(total === undefined ? '…' : groupDigits(total))}
+      caption={total ? words.caption(groupDigits(total)) : tools.OpsOrders.hint}
       captionIcon="receipt-outline"
       pinned={
         <>
           <SearchBox label={words.search} value={typed} onChangeText={setTyped} />
           <StatusFilter
-            statuses={{ ...urgent, delivered, pending_payment, cancelled, refunded }}
+            statuses={{ ...urgent, paid, delivered, pending_payment, cancelled, refunded }}
             value={view}
             onChange={setView}
           />
@@ -66,12 +70,13 @@ export function OrderDeskScreen({ navigation }: RouteProps<'OpsOrders'>): ReactN
       }
       query={query}
       resetKey={`${view} ${q}`}
+      skeleton={<RecordsSkeleton square={56} foot={64} />}
       renderItem={drawOrder}
       empty={
-        <Notice
+        <EmptyQueue
           icon="receipt-outline"
-          title={noneMatch}
-          action={q || view ? { label: showAll, onPress: reset } : undefined}
+          title={q || view ? noneMatch : noOrders}
+          onShowAll={q || view ? reset : undefined}
         />
       }
     />

@@ -5,6 +5,7 @@ import { IconSquare } from '../../components/Icon'
 import { ListPage } from '../../components/ListPage'
 import { Notice } from '../../components/Notice'
 import { RecordCard } from '../../components/RecordCard'
+import { RecordsSkeleton } from '../../components/RecordsSkeleton'
 import { Text } from '../../components/Text'
 import { useProfile } from '../../hooks/profile'
 import { usePointsHistory, useRedeem, useRedemptions, useRewards } from '../../hooks/rewards'
@@ -38,11 +39,13 @@ export function RewardList(page: PointsPage): ReactNode {
       {...page}
       query={useRewards('offered')}
       empty={<Notice icon="gift-outline" title={words.noRewards} body={words.noRewardsBody} />}
+      skeleton={<RecordsSkeleton square={64} />}
       renderItem={(reward) => {
         const short = reward.costPoints - pointsBalance
         const button = (
           <Button
             small
+            variant="outlined"
             label={words.redeem}
             spoken={`${words.redeem} ${reward.name}`}
             busy={redemption.isPending && redemption.variables === reward.id}
@@ -106,7 +109,10 @@ export function HistoryList(page: PointsPage): ReactNode {
 }
 
 export function RedeemedList(page: PointsPage): ReactNode {
-  const empty = <Notice icon="gift-outline" title={useWords('points').noneRedeemed} />
+  const words = useWords('points')
+  const empty = (
+    <Notice icon="gift-outline" title={words.noneRedeemed} body={words.noneRedeemedBody} />
+  )
   return (
     <ListPage
       {...page}

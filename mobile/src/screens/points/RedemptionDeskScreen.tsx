@@ -3,13 +3,14 @@ import { useState, type ReactNode } from 'react'
 import { Button } from '../../components/Button'
 import { ContactLine } from '../../components/ContactLine'
 import { ListPage } from '../../components/ListPage'
-import { Notice } from '../../components/Notice'
+import { RecordsSkeleton } from '../../components/RecordsSkeleton'
 import { StatusFilter } from '../../components/StatusFilter'
 import { useHandOver, useRedemptionQueue } from '../../hooks/rewards'
 import { useWords } from '../../i18n'
 import { useOnline } from '../../lib/connection'
 import { toast } from '../../lib/feedback'
 import { confirm } from '../../store/dialog'
+import { EmptyQueue } from '../workbench/EmptyQueue'
 import { RedemptionCard } from './RewardCards'
 
 export function RedemptionDeskScreen(): ReactNode {
@@ -36,6 +37,7 @@ export function RedemptionDeskScreen(): ReactNode {
       title={words.desk.redemptions}
       header={<StatusFilter statuses={words.statuses} value={status} onChange={setStatus} />}
       query={useRedemptionQueue(status)}
+      skeleton={<RecordsSkeleton foot={44} />}
       renderItem={(redemption) => (
         <RedemptionCard redemption={redemption}>
           <ContactLine label={customer} record={redemption} />
@@ -52,7 +54,13 @@ export function RedemptionDeskScreen(): ReactNode {
           )}
         </RedemptionCard>
       )}
-      empty={<Notice icon="gift-outline" title={words.desk.empty} />}
+      empty={
+        <EmptyQueue
+          icon="gift-outline"
+          title={words.desk.empty}
+          onShowAll={status && (() => setStatus(undefined))}
+        />
+      }
     />
   )
 }

@@ -4,9 +4,11 @@ import { Button } from '../../components/Button'
 import { FormText, FormToggle } from '../../components/FormFields'
 import { FormSheet } from '../../components/FormSheet'
 import { FormUploads } from '../../components/FormUploads'
+import { Icon } from '../../components/Icon'
 import { Row } from '../../components/Layout'
 import { ListPage } from '../../components/ListPage'
 import { Notice } from '../../components/Notice'
+import { RecordsSkeleton } from '../../components/RecordsSkeleton'
 import { useCheckedForm } from '../../hooks/forms'
 import { useRewards, useStoreReward } from '../../hooks/rewards'
 import { useWords } from '../../i18n'
@@ -58,10 +60,15 @@ export function RewardEditorScreen(): ReactNode {
       <ListPage
         title={words.desk.rewards}
         query={useRewards('all')}
+        skeleton={<RecordsSkeleton square={64} />}
         renderItem={(reward) => (
-          <RewardCard reward={reward} onPress={() => setEdited({ reward })} />
+          <RewardCard
+            reward={reward}
+            trailing={<Icon name="create-outline" color="green" />}
+            onPress={() => setEdited({ reward })}
+          />
         )}
-        empty={<Notice icon="gift-outline" title={words.noRewards} />}
+        empty={<Notice icon="gift-outline" title={words.noRewards} body={words.desk.addFirst} />}
         footer={<Button icon="add" label={words.desk.add} onPress={() => setEdited({})} />}
       />
       {edited && <RewardSheet reward={edited.reward} onClose={() => setEdited(undefined)} />}

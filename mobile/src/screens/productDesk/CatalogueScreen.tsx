@@ -14,6 +14,7 @@ import { Row } from '../../components/Layout'
 import { ListPage } from '../../components/ListPage'
 import { Notice } from '../../components/Notice'
 import { RecordCard } from '../../components/RecordCard'
+import { RecordsSkeleton } from '../../components/RecordsSkeleton'
 import { RoundButton } from '../../components/RoundButton'
 import { SearchBox } from '../../components/SearchBox'
 import { Segments } from '../../components/Segments'
@@ -55,6 +56,7 @@ const drawCard = (product: StockedProduct): ReactElement => <StockedCard product
 
 export function CatalogueScreen(): ReactNode {
   const words = useWords('productDesk')
+  const { tools } = useWords('workbench')
   const { count } = useWords('shop')
   const stack = useStack()
   const download = useDownload()
@@ -62,10 +64,11 @@ export function CatalogueScreen(): ReactNode {
   const [view, setView] = useState<(typeof DESK_VIEWS)[number]>('all')
   const q = useSettled(text)
   const query = useStockedProducts({ q, view })
+  const total = query.data?.pages[0].total
   return (
     <ListPage
       title={words.title}
-      caption={count(groupDigits(query.data?.pages[0].total ?? '…'))}
+      caption={total ? count(groupDigits(total)) : tools.OpsCatalogue.hint}
       captionIcon="cube-outline"
       actions={
         <RoundButton
@@ -77,6 +80,7 @@ export function CatalogueScreen(): ReactNode {
       }
       query={query}
       resetKey={q + view}
+      skeleton={<RecordsSkeleton square={52} />}
       renderItem={drawCard}
       pinned={<SearchBox label={words.search} value={text} onChangeText={setText} />}
       header={

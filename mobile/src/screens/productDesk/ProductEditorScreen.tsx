@@ -1,5 +1,6 @@
 'use no memo'
 import {
+  formatForField,
   groupDigits,
   measureLabel,
   PRODUCT_CATEGORIES,
@@ -13,7 +14,7 @@ import { useState, type ReactNode } from 'react'
 import { useController, useFormState, useWatch } from 'react-hook-form'
 import { z } from 'zod'
 import { Card } from '../../components/Card'
-import { FetchedScreen } from '../../components/FetchedScreen'
+import { FetchedForm } from '../../components/FetchedForm'
 import { FormChoices, FormText, FormToggle } from '../../components/FormFields'
 import { FormPage } from '../../components/FormPage'
 import { FormUploads } from '../../components/FormUploads'
@@ -39,7 +40,7 @@ function valuesOf(product: StockedProduct | undefined): z.input<typeof EditorFie
     brand: text('brand'),
     family: text('family'),
     category: text('category'),
-    priceTHB: text('priceTHB'),
+    priceTHB: product ? formatForField(product.priceTHB) : '',
     weightKg: text('weightKg'),
     stock: text('stock') || '0',
     unit: product?.unit ?? 'piece',
@@ -148,9 +149,9 @@ function Editor({ product }: { product?: StockedProduct }): ReactNode {
 
 function StoredEditor({ id }: { id: string }): ReactNode {
   return (
-    <FetchedScreen title={useWords('productDesk').edit} query={useStockedProduct(id)}>
+    <FetchedForm title={useWords('productDesk').edit} query={useStockedProduct(id)}>
       {(product) => <Editor product={product} />}
-    </FetchedScreen>
+    </FetchedForm>
   )
 }
 

@@ -1,4 +1,4 @@
-import { JobNoteForm, JobQuoteForm, type JobSummary } from '@saoek/domain'
+import { formatForField, JobNoteForm, JobQuoteForm, type JobSummary } from '@saoek/domain'
 import type { ReactNode } from 'react'
 import { FormText } from '../../components/FormFields'
 import { FormSheet } from '../../components/FormSheet'
@@ -14,7 +14,9 @@ interface JobSheetProps {
 }
 
 function PriceSheet({ job, onClose }: JobSheetProps): ReactNode {
-  const form = useCheckedForm(JobQuoteForm, { quoteTHB: job.quoteTHB ?? '' })
+  const form = useCheckedForm(JobQuoteForm, {
+    quoteTHB: job.quoteTHB ? formatForField(job.quoteTHB) : '',
+  })
   return (
     <FormSheet
       title={useWords('projects').desk.price}
@@ -50,14 +52,12 @@ export function JobControls({ job }: { job: JobSummary }): ReactNode {
     <Row>
       {!job.orderId && (
         <SheetButton
-          small
           grow
           label={words.price}
           sheet={(close) => <PriceSheet job={job} onClose={close} />}
         />
       )}
       <SheetButton
-        small
         grow
         variant="outlined"
         label={words.note}

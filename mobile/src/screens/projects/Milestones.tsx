@@ -1,13 +1,15 @@
 import { formatDay, type Job, type Milestone, type MilestoneStatus } from '@saoek/domain'
 import { useState, type ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import { Attachments } from '../../components/Attachments'
-import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
-import { Column, Row } from '../../components/Layout'
+import { Column } from '../../components/Layout'
+import { RoundButton } from '../../components/RoundButton'
 import { SheetButton } from '../../components/SheetButton'
 import { Text } from '../../components/Text'
 import { Timeline, type TimelineStep } from '../../components/Timeline'
 import { useLanguage, useWords } from '../../i18n'
+import { space } from '../../theme'
 import { EditMilestoneSheet, NewMilestoneSheet } from './MilestoneSheets'
 
 const STATES: Record<MilestoneStatus, TimelineStep['state']> = {
@@ -29,25 +31,28 @@ export function Milestones({ job, editable }: { job: Job; editable: boolean }): 
       date && formatDay(date, language),
       editable && `${words.desk.weight} ${weight}`,
     ]
-    const detail = (
-      <Column gap="sm">
+    const detail = (!!note || photos.length > 0) && (
+      <Column gap="sm" style={styles.detail}>
         {!!note && <Text selectable>{note}</Text>}
         <Attachments files={photos} />
-        {editable && (
-          <Row>
-            <Button
-              small
-              variant="bare"
-              icon="create-outline"
-              label={edit}
-              spoken={`${edit} ${title}`}
-              onPress={() => setEdited(milestone)}
-            />
-          </Row>
-        )}
       </Column>
     )
-    return { title, state: STATES[status], caption: facts.filter(Boolean).join(' · '), detail }
+    const action = editable && (
+      <RoundButton
+        variant="bare"
+        icon="create-outline"
+        color="green"
+        label={`${edit} ${title}`}
+        onPress={() => setEdited(milestone)}
+      />
+    )
+    return {
+      title,
+      state: STATES[status],
+      caption: facts.filter(Boolean).join(' · '),
+      detail,
+      action,
+    }
   }
 
   return (
@@ -72,3 +77,5 @@ export function Milestones({ job, editable }: { job: Job; editable: boolean }): 
     </>
   )
 }
+
+const styles = StyleSheet.create({ detail: { marginTop: space.xs } })

@@ -3,6 +3,7 @@ import { Chip } from '../../components/Chip'
 import { ListPage } from '../../components/ListPage'
 import { Notice } from '../../components/Notice'
 import { Rail } from '../../components/Rail'
+import { RecordsSkeleton } from '../../components/RecordsSkeleton'
 import { RoundButton } from '../../components/RoundButton'
 import { useJobs } from '../../hooks/jobs'
 import { useWords } from '../../i18n'
@@ -42,6 +43,7 @@ export function ProjectsScreen(): ReactNode {
         </Rail>
       }
       query={useJobs()}
+      skeleton={<RecordsSkeleton foot={12} />}
       renderItem={(job) => <JobCard job={job} onPress={() => navigate('Job', { id: job.id })} />}
       empty={
         <Notice

@@ -4,9 +4,10 @@ import { Banner } from '../../components/Banner'
 import { Card } from '../../components/Card'
 import { Chip } from '../../components/Chip'
 import { ChipCloud } from '../../components/Choices'
-import { FetchedScreen } from '../../components/FetchedScreen'
+import { FetchedForm } from '../../components/FetchedForm'
 import { FormChoices, FormText } from '../../components/FormFields'
 import { FormPage } from '../../components/FormPage'
+import { Labelled } from '../../components/Labelled'
 import { useAddresses } from '../../hooks/addresses'
 import { useCheckedForm } from '../../hooks/forms'
 import { useRequestJob } from '../../hooks/jobs'
@@ -41,18 +42,25 @@ function QuoteRequest({ service }: { service: Product }): ReactNode {
       <Card>
         <FormChoices control={control} name="type" label={words.type} options={jobTypes} />
         <FormText control={control} name="address" label={words.address} multiline />
-        <ChipCloud>
-          {addresses.map((address) => (
-            <Chip
-              key={address.id}
-              icon="location-outline"
-              label={address.label}
-              onPress={() =>
-                form.setValue('address', formatPostalAddress(address), { shouldValidate: true })
-              }
-            />
-          ))}
-        </ChipCloud>
+        {addresses.length > 0 && (
+          <Labelled label={words.savedAddress}>
+            <ChipCloud>
+              {addresses.map((address) => (
+                <Chip
+                  key={address.id}
+                  icon="location-outline"
+                  label={address.label}
+                  onPress={() =>
+                    form.setValue('address', formatPostalAddress(address), {
+                      shouldValidate: true,
+                      shouldDirty: true,
+                    })
+                  }
+                />
+              ))}
+            </ChipCloud>
+          </Labelled>
+        )}
         <FormText control={control} name="notes" label={words.notes} multiline optional />
       </Card>
       <Banner message={words.noCharge} />
@@ -62,11 +70,11 @@ function QuoteRequest({ service }: { service: Product }): ReactNode {
 
 export function RequestQuoteScreen({ route }: RouteProps<'RequestQuote'>): ReactNode {
   return (
-    <FetchedScreen
+    <FetchedForm
       title={useWords('projects').requestQuote}
       query={useProduct(route.params.productId)}
     >
       {(service) => <QuoteRequest service={service} />}
-    </FetchedScreen>
+    </FetchedForm>
   )
 }

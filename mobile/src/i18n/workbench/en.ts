@@ -14,7 +14,7 @@ export const en = {
     OpsRates: { label: 'Rate table', hint: 'Building cost a square metre' },
     OpsPromotion: { label: 'Send a promotion', hint: 'To every homeowner’s inbox' },
   },
-  emptyQueue: 'New work appears here by itself.',
+  emptyQueue: 'This list updates by itself.',
   showAll: 'Show all',
   noOrders: 'No orders yet',
   trackingCorrections: 'Tracking edits',

@@ -16,7 +16,7 @@ export const th: typeof en = {
     OpsRates: { label: 'ตารางอัตรา', hint: 'ค่าก่อสร้างต่อตารางเมตร' },
     OpsPromotion: { label: 'ส่งโปรโมชัน', hint: 'ถึงเจ้าของบ้านทุกคน' },
   },
-  emptyQueue: 'งานใหม่จะแสดงที่นี่เอง',
+  emptyQueue: 'รายการนี้อัปเดตโดยอัตโนมัติ',
   showAll: 'แสดงทั้งหมด',
   noOrders: 'ยังไม่มีคำสั่งซื้อ',
   trackingCorrections: 'ประวัติการแก้ไขเลขติดตาม',

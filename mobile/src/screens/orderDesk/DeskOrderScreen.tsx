@@ -38,7 +38,7 @@ function Buyer({ order: { buyer, paymentRef } }: { order: DeskOrder }): ReactNod
           <Text strong>{buyer?.name ?? words.deletedBuyer}</Text>
           {buyer && (
             <Text color="second" selectable>
-              {[formatPhone(buyer.phone), buyer.email].filter(Boolean).join(' · ')}
+              {[formatPhone(buyer.phone), buyer.email].filter(Boolean).join('\n')}
             </Text>
           )}
           {!!paymentRef && (

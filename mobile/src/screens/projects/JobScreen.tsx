@@ -34,7 +34,7 @@ function JobDetail({ job, query }: { job: JobSummary; query: Fetchable<Job> }): 
       {!!job.staffNote && (
         <Banner icon="chatbox-ellipses-outline" title={words.staffNote} message={job.staffNote} />
       )}
-      <QuoteCard work={job} />
+      {!job.paid && <QuoteCard work={job} />}
       <Section title={words.milestones}>
         <Remainder
           query={query}
@@ -48,6 +48,7 @@ function JobDetail({ job, query }: { job: JobSummary; query: Fetchable<Job> }): 
         </Remainder>
       </Section>
       <Section title={words.details}>
+        {job.paid && <QuoteCard work={job} />}
         <Card>
           <ContactLine label={words.customer} record={job} />
           <Line label={words.requestedOn} value={formatMoment(job.createdAt, useLanguage())} />

@@ -6,10 +6,13 @@ import { createScratchStorage } from '@saoek/dev/scratchStorage'
 import { startTestServer } from '@saoek/dev/testServer'
 import {
   listAddresses,
+  listLoans,
+  listMaterialLists,
   listNotifications,
   listOrders,
   listPoints,
   listProducts,
+  listRedemptions,
 } from '@saoek/domain'
 import { expect, onTestFinished, test, vi } from 'vitest'
 import { connectTo } from '../../test/fleet'
@@ -94,8 +97,22 @@ test.each(await readdir(RELEASES))('the data of release %s opens whole', async (
     .filter(({ rows }) => rows > 0)
     .map(({ name, rows }) => [name, { count: rows }])
   expect(contents).toMatchObject(Object.fromEntries(counts))
+  // A migration is tried only on tables that hold rows. These three hold them only in passing.
+  const empty = manifest.tables.filter(({ rows }) => rows === 0).map(({ name }) => name)
+  expect(['mail_outbox', 'socket_io_attachments', 'staff_grants']).toEqual(
+    expect.arrayContaining(empty),
+  )
   const homeowner = await (await serve(variables)).signIn('homeowner@saoek.test')
-  for (const list of [listOrders, listAddresses, listPoints, listNotifications, listProducts]) {
+  for (const list of [
+    listOrders,
+    listAddresses,
+    listPoints,
+    listNotifications,
+    listProducts,
+    listLoans,
+    listRedemptions,
+    listMaterialLists,
+  ]) {
     expect((await homeowner.call(list)).total, list.path).toBeGreaterThan(0)
   }
 })

@@ -1,5 +1,5 @@
 import { pictureAt, type Picture } from '@saoek/domain'
-import { Image, type ImageStyle } from 'expo-image'
+import { Image, type ImageProps, type ImageStyle } from 'expo-image'
 import { memo, type ReactNode } from 'react'
 import { PixelRatio, View, type StyleProp } from 'react-native'
 import { ORIGIN } from '../lib/origin'
@@ -19,6 +19,7 @@ interface PhotoProps {
   label?: string
   fit?: 'cover' | 'contain'
   style?: StyleProp<ImageStyle>
+  onLoad?: ImageProps['onLoad']
 }
 
 // Past this a photo looks no sharper, and costs a slow connection dearly.
@@ -30,6 +31,7 @@ export const Photo = memo(function Photo({
   label = '',
   fit = 'cover',
   style,
+  onLoad,
 }: PhotoProps): ReactNode {
   const styles = useStyles()
   const pixels = width * Math.min(PixelRatio.get(), MOST_DENSITY)
@@ -54,6 +56,10 @@ export const Photo = memo(function Photo({
       recyclingKey={id ?? url}
       cachePolicy="memory-disk"
       draggable={false}
+      onLoad={(event) => {
+        blur.onLoad?.(event)
+        onLoad?.(event)
+      }}
       accessibilityLabel={label}
       style={[fit === 'cover' && styles.ground, blurStyle, style]}
     />

@@ -17,7 +17,8 @@ interface ViewerProps {
   first: number
   /** The width that the opener drew them at. That size is cached, so it shows at once, and offline. */
   seenWidth: number
-  onClose: () => void
+  /** Given the picture that was seen last. */
+  onClose: (index: number) => void
 }
 
 /** Pictures at full screen. */
@@ -26,8 +27,11 @@ export function Viewer({ pictures, first, seenWidth, onClose }: ViewerProps): Re
   const { photos, close } = useWords('common')
   const insets = useSafeAreaInsets()
   const [index, setIndex] = useState(first)
+  const [aspectRatio, setAspectRatio] = useState(1)
   const scale = useSharedValue(1)
   const place = photos.nth(index + 1, pictures.length)
+
+  const leave = (): void => onClose(index)
 
   function step(by: number): void {
     scale.set(1)
@@ -35,12 +39,12 @@ export function Viewer({ pictures, first, seenWidth, onClose }: ViewerProps): Re
   }
 
   return (
-    <Overlay label={place} onDismiss={onClose}>
+    <Overlay label={place} onDismiss={leave}>
       <GestureHandlerRootView
         style={[styles.viewer, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >
         <Row between style={styles.controls}>
-          <RoundButton variant="onPhoto" icon="close" label={close} onPress={onClose} />
+          <RoundButton variant="onPhoto" icon="close" label={close} onPress={leave} />
           <RoundButton
             variant="onPhoto"
             icon="search-outline"
@@ -48,10 +52,11 @@ export function Viewer({ pictures, first, seenWidth, onClose }: ViewerProps): Re
             onPress={() => toggleZoom(scale)}
           />
         </Row>
-        <Zoomable scale={scale} onSwipe={step}>
+        <Zoomable key={index} scale={scale} aspectRatio={aspectRatio} onSwipe={step}>
           <Photo
             picture={pictures[index]}
             width={seenWidth}
+            onLoad={({ source }) => setAspectRatio(source.width / source.height)}
             fit="contain"
             style={StyleSheet.absoluteFill}
           />

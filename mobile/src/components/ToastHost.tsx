@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message'
 import type { ToastAction, ToastKind } from '../lib/feedback'
@@ -16,8 +17,8 @@ const MARKS: Record<ToastKind, { name: IconName; color: Tone }> = {
   note: { name: 'information-circle', color: 'blue' },
 }
 
-// Clear of the back button and the actions beside it.
-const BELOW_TOP_BAR = 62
+// A toast slides out from under the bar. Passing over it, it would swallow a tap on the cart.
+const BELOW_TOP_BAR = 56
 
 function ToastCard({ type, text1, props: { action }, isVisible, hide }: Shown): ReactNode {
   const styles = useStyles()
@@ -45,10 +46,24 @@ const draw = (shown: Shown): ReactNode => <ToastCard {...shown} />
 const CONFIG: ToastConfig = { done: draw, problem: draw, note: draw }
 
 export function ToastHost(): ReactNode {
-  return <Toast config={CONFIG} type="note" topOffset={useSafeAreaInsets().top + BELOW_TOP_BAR} />
+  const styles = useStyles()
+  const top = useSafeAreaInsets().top + BELOW_TOP_BAR
+  return (
+    <View style={[styles.stage, { top }]}>
+      <Toast config={CONFIG} type="note" topOffset={space.sm} />
+    </View>
+  )
 }
 
 const useStyles = makeStyles(({ colors, shadows }) => ({
+  stage: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
   toast: {
     width: '92%',
     maxWidth: 480,

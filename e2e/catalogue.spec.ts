@@ -66,7 +66,7 @@ test('a Thai search leads to all that a 2 × 3 m bathroom needs, with the room t
   await page.getByLabel('ยาว', { exact: true }).fill('3')
   await button(page, 'บันทึก').click()
   await expect(page.getByTestId('compare-floor').getByRole('group')).toHaveText([
-    /฿1,253\s*7 กล่อง.*ดีสุด/,
+    /฿1,253\s*7 กล่อง.*ดีที่สุด/,
     /5 กล่อง$/,
     /7 กล่อง$/,
   ])

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test'
+import { swipe } from './support/fingers'
 import { button, heading, shown } from './support/shopping'
 import { expect, test } from './support/test'
 
@@ -159,4 +160,25 @@ test('the keyboard alone saves an idea, opens it and closes its viewer', async (
   await expect(page.getByRole('dialog')).toBeVisible()
   await page.keyboard.press('Escape')
   await expect(button(page, 'Zoom')).toBeHidden()
+})
+
+test('the filter sheet resets its own filters alone, and closes when pulled down', async ({
+  signIn,
+  openAs,
+}) => {
+  const owner = await signIn()
+  const { total } = (await owner.get('/ideas', { category: 'house' })).body
+  const page = await openAs(owner, '/ideas', { hasTouch: true })
+  await choose(page, 'radio', 'House')
+  await button(page, 'Filters').click()
+  await choose(page, 'checkbox', /^3\+ bed/)
+  await page.getByLabel('Budget up to').fill('2,500,000')
+  await expect(button(page, `Show ${total} ideas`)).toBeHidden()
+  await button(page, 'Reset filters').click()
+  await expect(button(page, `Show ${total} ideas`)).toBeVisible()
+  await expect(page.getByLabel('Budget up to')).toHaveValue('')
+
+  const { y } = (await heading(page, 'Filters').boundingBox())!
+  await swipe(page, [200, y], [200, y + 200])
+  await expect(page.getByRole('dialog')).toBeHidden()
 })

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
-import { makeStyles, radius, space, useTheme, type ColorName } from '../theme'
+import { makeStyles, space, useTheme, type ColorName } from '../theme'
 import { Icon, type IconName } from './Icon'
 import { Tap } from './Tap'
 import { Text } from './Text'
@@ -12,6 +12,7 @@ const INKS = {
   danger: 'onDanger',
   bareDanger: 'red',
   lime: 'onLime',
+  onHero: 'onHero',
 } satisfies Record<string, ColorName>
 
 export interface ButtonProps {
@@ -25,6 +26,8 @@ export interface ButtonProps {
   busy?: boolean
   disabled?: boolean
   grow?: boolean
+  /** Small, and one of up to four under a table's columns, so its label grows only a little. */
+  tight?: boolean
   style?: StyleProp<ViewStyle>
 }
 
@@ -35,10 +38,11 @@ export function Button(props: ButtonProps): ReactNode {
     onPress,
     variant = 'filled',
     icon,
-    small,
+    small = props.tight,
     busy,
     disabled,
     grow,
+    tight,
     style,
   } = props
   const styles = useStyles()
@@ -50,7 +54,14 @@ export function Button(props: ButtonProps): ReactNode {
       aria-busy={busy}
       disabled={disabled}
       onPress={() => busy || onPress()}
-      style={[styles.button, !small && styles.large, styles[variant], grow && styles.grow, style]}
+      style={[
+        styles.button,
+        !small && styles.large,
+        styles[variant],
+        grow && styles.grow,
+        tight && styles.tight,
+        style,
+      ]}
     >
       <View style={[styles.content, busy && styles.hidden]}>
         {icon && <Icon name={icon} size={small ? 17 : 20} color={ink} />}
@@ -59,6 +70,7 @@ export function Button(props: ButtonProps): ReactNode {
           strong
           color={ink}
           align="center"
+          maxFontSizeMultiplier={tight ? 1.25 : undefined}
           style={styles.label}
         >
           {label}
@@ -74,7 +86,8 @@ export function Button(props: ButtonProps): ReactNode {
 const useStyles = makeStyles(({ colors }) => ({
   button: {
     justifyContent: 'center',
-    borderRadius: radius.capsule,
+    // A capsule on one line, and no blob on two.
+    borderRadius: 28,
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
     maxWidth: '100%',
@@ -84,6 +97,8 @@ const useStyles = makeStyles(({ colors }) => ({
   label: { flexShrink: 1 },
   hidden: { opacity: 0 },
   grow: { flex: 1 },
+  tight: { flex: 1, paddingHorizontal: space.xs },
+  onHero: { backgroundColor: colors.heroPanel },
   filled: { backgroundColor: colors.main },
   outlined: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.control },
   bare: { paddingHorizontal: space.sm },

@@ -47,7 +47,7 @@ export function Chip({
           {label}
         </Text>
         {count !== undefined && (
-          <Text variant="caption" color={chosen ? 'page' : 'faint'}>
+          <Text variant="tag" color="second" style={styles.count}>
             {count}
           </Text>
         )}
@@ -58,7 +58,7 @@ export function Chip({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: 3 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -72,6 +72,14 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   label: { flexShrink: 1 },
+  // On a ground of its own, or it would run on from a label that ends in a number.
+  count: {
+    marginRight: -6,
+    paddingHorizontal: 6,
+    borderRadius: radius.tile,
+    overflow: 'hidden',
+    backgroundColor: colors.greyTint,
+  },
   chosen: { backgroundColor: colors.text, borderColor: colors.text },
   removable: { backgroundColor: colors.greenTint, borderColor: colors.greenTint },
 }))

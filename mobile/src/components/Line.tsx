@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import type { ColorName } from '../theme'
+import { space, type ColorName } from '../theme'
 import { Column, Row } from './Layout'
 import { Text } from './Text'
+import { useLargeText } from './useRoom'
 
 interface LineProps {
   label: string
@@ -15,29 +16,35 @@ interface LineProps {
 
 /** A label with its value at the right, as on a receipt. */
 export function Line({ label, value, hint, total, color }: LineProps): ReactNode {
+  const large = useLargeText()
+  const variant = total ? 'heading' : 'body'
   return (
-    <Row top gap="md" accessible>
-      <Column gap="none" grow>
-        <Text variant={total ? 'heading' : 'body'} color={total ? 'text' : 'second'}>
+    <Column gap="none" accessible>
+      <Row top wrap={large} style={styles.row}>
+        <Text variant={variant} color={total ? 'text' : 'second'} grow={!large}>
           {label}
         </Text>
-        {!!hint && (
-          <Text variant="caption" color="faint">
-            {hint}
-          </Text>
-        )}
-      </Column>
-      <Text
-        variant={total ? 'heading' : 'body'}
-        strong
-        color={color}
-        align="right"
-        style={styles.value}
-      >
-        {value}
-      </Text>
-    </Row>
+        <Text
+          variant={variant}
+          strong
+          color={color}
+          align="right"
+          style={large ? styles.free : styles.value}
+        >
+          {value}
+        </Text>
+      </Row>
+      {!!hint && (
+        <Text variant="caption" color="faint">
+          {hint}
+        </Text>
+      )}
+    </Column>
   )
 }
 
-const styles = StyleSheet.create({ value: { maxWidth: '62%' } })
+const styles = StyleSheet.create({
+  row: { rowGap: 0, columnGap: space.md },
+  value: { maxWidth: '62%' },
+  free: { flexGrow: 1 },
+})

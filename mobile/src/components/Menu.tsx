@@ -41,7 +41,7 @@ export function MenuRow({ icon, label, hint, tone, trailing, onPress }: MenuRowP
           {label}
         </Text>
         {!!hint && (
-          <Text variant="caption" color="second" numberOfLines={2}>
+          <Text variant="caption" color="second">
             {hint}
           </Text>
         )}

@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: 380,
-    paddingVertical: 40,
+    paddingVertical: space.xl,
     paddingHorizontal: space.lg,
   },
   apart: { marginTop: space.sm },

@@ -1,5 +1,5 @@
-import { useEffect, useState, type ReactNode } from 'react'
-import { Animated, Easing, Platform, ScrollView, View } from 'react-native'
+import { useEffect, useMemo, useState, type ReactNode } from 'react'
+import { Animated, Easing, PanResponder, Platform, ScrollView, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { confirmDiscard } from '../hooks/forms'
@@ -13,6 +13,7 @@ import { Overlay } from './Overlay'
 import { RoundButton } from './RoundButton'
 import { Text } from './Text'
 import { ToastHost } from './ToastHost'
+import { useAtDesk } from './useRoom'
 
 interface SheetProps {
   title: string
@@ -25,6 +26,16 @@ interface SheetProps {
 }
 
 const RISE = 48
+const CLOSING_PULL = 90
+
+function settle(translateY: Animated.Value): void {
+  Animated.timing(translateY, {
+    toValue: 0,
+    duration: motion.calm,
+    easing: Easing.out(Easing.cubic),
+    useNativeDriver: Platform.OS !== 'web',
+  }).start()
+}
 
 function Panel({ title, onClose, children, footer }: SheetProps): ReactNode {
   const styles = useStyles()
@@ -32,25 +43,38 @@ function Panel({ title, onClose, children, footer }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets()
   const still = useReducedMotion()
   const [translateY] = useState(() => new Animated.Value(still ? 0 : RISE))
-  useEffect(() => {
-    Animated.timing(translateY, {
-      toValue: 0,
-      duration: motion.calm,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: Platform.OS !== 'web',
-    }).start()
-  }, [translateY])
+  const atDesk = useAtDesk()
+  useEffect(() => settle(translateY), [translateY])
+  const pull = useMemo(
+    () =>
+      PanResponder.create({
+        onStartShouldSetPanResponder: () => true,
+        onPanResponderMove: (_, { dy }) => translateY.setValue(Math.max(0, dy)),
+        onPanResponderTerminate: () => settle(translateY),
+        onPanResponderRelease: (_, { dy }) => {
+          settle(translateY)
+          if (dy > CLOSING_PULL) onClose()
+        },
+      }),
+    [translateY, onClose],
+  )
   return (
     <Animated.View
-      style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}
+      style={[
+        styles.sheet,
+        atDesk && styles.dialog,
+        { paddingBottom: insets.bottom, transform: [{ translateY }] },
+      ]}
     >
-      <View style={styles.grip} />
-      <Row style={styles.head}>
-        <Text variant="subtitle" role="heading" maxFontSizeMultiplier={1.5} grow>
-          {title}
-        </Text>
-        <RoundButton icon="close" label={words.close} onPress={onClose} />
-      </Row>
+      <View {...(!atDesk && pull.panHandlers)} style={styles.top}>
+        {!atDesk && <View style={styles.grip} />}
+        <Row style={styles.head}>
+          <Text variant="subtitle" role="heading" maxFontSizeMultiplier={1.5} grow>
+            {title}
+          </Text>
+          <RoundButton icon="close" label={words.close} onPress={onClose} />
+        </Row>
+      </View>
       <FieldChain>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
@@ -65,16 +89,17 @@ function Panel({ title, onClose, children, footer }: SheetProps): ReactNode {
   )
 }
 
-/** A bottom sheet, open for as long as it is mounted. */
+/** A bottom sheet, or at a desk a dialog, open for as long as it is mounted. */
 export function Sheet(props: SheetProps): ReactNode {
   const styles = useStyles()
+  const place = useAtDesk() ? styles.middle : styles.bottom
 
   async function dismiss(): Promise<void> {
     if (!props.unsaved || (await confirmDiscard())) props.onClose()
   }
 
   return (
-    <Overlay label={props.title} onDismiss={dismiss} style={styles.bottom}>
+    <Overlay label={props.title} onDismiss={dismiss} style={place}>
       <AfterFirstPaint>
         <Panel {...props} onClose={dismiss} />
         <DialogHost />
@@ -86,6 +111,9 @@ export function Sheet(props: SheetProps): ReactNode {
 
 const useStyles = makeStyles(({ colors }) => ({
   bottom: { justifyContent: 'flex-end' },
+  middle: { justifyContent: 'center' },
+  dialog: { borderRadius: radius.sheet, borderWidth: 1, borderColor: colors.outline },
+  top: { paddingTop: space.sm, userSelect: 'none' },
   sheet: {
     width: '100%',
     maxWidth: 640,
@@ -98,7 +126,6 @@ const useStyles = makeStyles(({ colors }) => ({
     alignSelf: 'center',
     width: 36,
     height: 4,
-    marginTop: space.sm,
     borderRadius: 2,
     backgroundColor: colors.skeleton,
   },

@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react'
-import { TextInput, View, type TextInputProps } from 'react-native'
+import { Platform, TextInput, View, type TextInputProps } from 'react-native'
 import { makeStyles, radius, space, typeScale, useTheme } from '../theme'
 import { useNextField } from './FieldChain'
 import { Labelled, type LabelledProps } from './Labelled'
@@ -80,5 +80,10 @@ export const useFieldStyles = makeStyles(({ colors }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  tall: { minHeight: 96, textAlignVertical: 'top' },
+  // A phone's field grows with its text unasked.
+  tall: {
+    minHeight: 96,
+    textAlignVertical: 'top',
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
 }))

@@ -2,7 +2,7 @@ import type { en } from './en'
 
 export const th: typeof en = {
   signIn: {
-    headline: 'บ้านทุกหลัง เริ่มต้นที่เสาเอก',
+    headline: 'บ้านทุกหลัง\nเริ่มต้นที่เสาเอก',
     pitch: 'หาแบบบ้านที่พอดีกับที่ดิน เทียบวัสดุให้เห็นชัด แล้วซื้อเท่าที่งานต้องใช้',
     withGoogle: 'เข้าสู่ระบบด้วย Google',
     failed: 'เข้าสู่ระบบไม่สำเร็จ',
@@ -27,7 +27,7 @@ export const th: typeof en = {
       points: 'คะแนน',
     },
     latest: 'การแจ้งเตือนล่าสุด',
-    houses: 'แบบบ้านน่าเริ่มต้น',
+    houses: 'แบบบ้านแนะนำ',
     housesThatFit: 'แบบบ้านที่พอดีกับที่ดินของคุณ',
   },
   notifications: {

@@ -17,7 +17,7 @@ export const en = {
     slider: 'Points slider',
     useMost: 'Use the most',
     cap: (balance: string, most: string): string =>
-      `You have ${balance}. Use up to ${most} on this order.`,
+      balance === most ? `You have ${balance} to use` : `Use up to ${most} of your ${balance}`,
     rule: '1 point = ฿1, for up to half of the subtotal',
     willEarn: (points: string): string =>
       `Earns ${points} ${points === '1' ? 'point' : 'points'} on delivery`,

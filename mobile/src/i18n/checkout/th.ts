@@ -18,7 +18,8 @@ export const th: typeof en = {
     use: 'คะแนนที่ใช้',
     slider: 'แถบเลื่อนคะแนน',
     useMost: 'ใช้สูงสุด',
-    cap: (balance, most) => `คุณมี ${balance} คะแนน ใช้ได้สูงสุด ${most}`,
+    cap: (balance, most) =>
+      `คุณมี ${balance} คะแนน ${balance === most ? 'ใช้ได้ทั้งหมด' : `ใช้ได้สูงสุด ${most}`}`,
     rule: '1 คะแนน = ฿1 ใช้ได้ไม่เกินครึ่งของค่าสินค้า',
     willEarn: (points) => `รับ ${points} คะแนนเมื่อส่งมอบแล้ว`,
   },

@@ -34,7 +34,7 @@ export const en = {
   offline: 'Offline',
   offlineHint: 'Showing what is saved on this phone',
   offlineTitle: 'No connection',
-  offlineBody: 'This will load by itself when the connection is back.',
+  offlineBody: 'This loads once you are back online.',
   unreachable: 'Saoek cannot be reached. Check your connection and try again.',
   notRefreshed: 'Could not refresh. This may be out of date.',
   failedTitle: 'Could not load this',

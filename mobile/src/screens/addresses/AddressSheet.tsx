@@ -2,8 +2,8 @@
 import { AddressForm, digitsOf, formatPhone, type Address, type ThaiPlace } from '@saoek/domain'
 import { useState, type ReactNode } from 'react'
 import { useFormState } from 'react-hook-form'
+import { FieldRow } from '../../components/FieldRow'
 import { FormText, FormToggle } from '../../components/FormFields'
-import { Row } from '../../components/Layout'
 import { Sheet } from '../../components/Sheet'
 import { SubmitButton } from '../../components/SubmitButton'
 import { useSaveAddress } from '../../hooks/addresses'
@@ -55,9 +55,8 @@ export function AddressSheet({ address, onClose }: AddressSheetProps): ReactNode
       onClose={onClose}
       footer={<SubmitButton form={form} change={change} onDone={onClose} />}
     >
-      <Row top gap="md">
+      <FieldRow>
         <FormText
-          grow
           control={control}
           name="postcode"
           label={fields.postcode}
@@ -67,37 +66,29 @@ export function AddressSheet({ address, onClose }: AddressSheetProps): ReactNode
           onChangeText={setSought}
         />
         <FormText
-          grow
           control={control}
           name="subdistrict"
           label={fields.subdistrict}
           autoCorrect={false}
           onChangeText={setSought}
         />
-      </Row>
+      </FieldRow>
       <PlaceMatches typed={sought} onPick={fillIn} />
-      <Row top gap="md">
-        <FormText grow control={control} name="district" label={fields.district} />
-        <FormText grow control={control} name="province" label={fields.province} />
-      </Row>
+      <FieldRow>
+        <FormText control={control} name="district" label={fields.district} />
+        <FormText control={control} name="province" label={fields.province} />
+      </FieldRow>
       <FormText control={control} name="line" label={fields.line} autoComplete="street-address" />
-      <Row top gap="md">
+      <FieldRow>
+        <FormText control={control} name="recipient" label={fields.recipient} autoComplete="name" />
         <FormText
-          grow
-          control={control}
-          name="recipient"
-          label={fields.recipient}
-          autoComplete="name"
-        />
-        <FormText
-          grow
           control={control}
           name="phone"
           label={fields.phone}
           inputMode="tel"
           autoComplete="tel"
         />
-      </Row>
+      </FieldRow>
       <FormText
         control={control}
         name="note"

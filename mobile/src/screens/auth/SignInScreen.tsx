@@ -9,6 +9,7 @@ import { Banner } from '../../components/Banner'
 import { Button } from '../../components/Button'
 import { Column, Row } from '../../components/Layout'
 import { Text } from '../../components/Text'
+import { useAtDesk } from '../../components/useRoom'
 import { Wordmark } from '../../components/Wordmark'
 import { useSignIn } from '../../hooks/signIn'
 import { useLanguage, useWords } from '../../i18n'
@@ -22,6 +23,7 @@ export function SignInScreen(): ReactNode {
   const { retry } = useWords('common')
   const insets = useSafeAreaInsets()
   const otherLanguage = useLanguage() === 'th' ? 'en' : 'th'
+  const atDesk = useAtDesk()
   const { attempt, needsProfile, startOver } = useSignIn()
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
@@ -31,41 +33,56 @@ export function SignInScreen(): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <Row style={styles.brand}>
-          <Wordmark />
+        <Row between wrap style={styles.brand}>
+          <View style={styles.mark}>
+            <Wordmark />
+          </View>
           <Button
             small
-            variant="lime"
+            variant="onHero"
             icon="language-outline"
             label={LANGUAGE_NAMES[otherLanguage]}
             onPress={() => chooseLanguage(otherLanguage)}
           />
         </Row>
-        <Image source={welcome} accessibilityLabel="" style={styles.picture} />
-        <View style={[styles.panel, { paddingBottom: space.xl + insets.bottom }]}>
-          <Column gap="xs">
-            <Text variant="title" role="heading">
-              {needsProfile ? words.welcome : words.headline}
-            </Text>
-            <Text color="second">{needsProfile ? words.whyDetails : words.pitch}</Text>
-          </Column>
-          {attempt.error && (
-            <Banner tone="red" title={words.failed} message={messageOf(attempt.error)} />
-          )}
-          {needsProfile ? (
-            <FirstProfile
-              busy={attempt.isPending}
-              onSubmit={attempt.mutate}
-              onStartOver={startOver}
-            />
-          ) : (
-            <Button
-              icon="logo-google"
-              label={attempt.error ? retry : words.withGoogle}
-              busy={attempt.isPending}
-              onPress={() => attempt.mutate(undefined)}
-            />
-          )}
+        <View style={[styles.body, atDesk && styles.deskBody]}>
+          <Image
+            source={welcome}
+            accessibilityLabel=""
+            style={atDesk ? styles.deskPicture : styles.picture}
+          />
+          <View
+            style={[
+              styles.panel,
+              atDesk
+                ? styles.deskPanel
+                : [styles.phonePanel, { paddingBottom: space.xl + insets.bottom }],
+            ]}
+          >
+            <Column gap="xs">
+              <Text variant="title" role="heading" maxFontSizeMultiplier={1.5}>
+                {needsProfile ? words.welcome : words.headline}
+              </Text>
+              <Text color="second">{needsProfile ? words.whyDetails : words.pitch}</Text>
+            </Column>
+            {attempt.error && (
+              <Banner tone="red" title={words.failed} message={messageOf(attempt.error)} />
+            )}
+            {needsProfile ? (
+              <FirstProfile
+                busy={attempt.isPending}
+                onSubmit={attempt.mutate}
+                onStartOver={startOver}
+              />
+            ) : (
+              <Button
+                icon="logo-google"
+                label={attempt.error ? retry : words.withGoogle}
+                busy={attempt.isPending}
+                onPress={() => attempt.mutate(undefined)}
+              />
+            )}
+          </View>
         </View>
       </ScrollView>
     </KeyboardAvoidingView>
@@ -74,20 +91,29 @@ export function SignInScreen(): ReactNode {
 
 const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.hero },
-  content: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: 720 },
+  content: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: 1180 },
   brand: { paddingHorizontal: space.xl, paddingVertical: space.lg },
+  mark: { flexDirection: 'row', minWidth: 170 },
+  body: { flexGrow: 1 },
   picture: {
     flexGrow: 1,
     minHeight: 140,
     borderTopLeftRadius: radius.page,
     borderTopRightRadius: radius.page,
   },
-  panel: {
+  panel: { padding: space.xl, gap: space.lg, backgroundColor: colors.page },
+  phonePanel: {
     marginTop: -radius.page,
-    padding: space.xl,
-    gap: space.lg,
     borderTopLeftRadius: radius.page,
     borderTopRightRadius: radius.page,
-    backgroundColor: colors.page,
   },
+  deskBody: {
+    flexDirection: 'row',
+    margin: space.xl,
+    marginTop: 0,
+    borderRadius: radius.page,
+    overflow: 'hidden',
+  },
+  deskPicture: { flex: 1 },
+  deskPanel: { width: 380, justifyContent: 'center', padding: space.xxl },
 }))

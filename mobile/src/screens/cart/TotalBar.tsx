@@ -3,7 +3,9 @@ import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { Button, type ButtonProps } from '../../components/Button'
 import { Column, Row } from '../../components/Layout'
+import { Line } from '../../components/Line'
 import { Text } from '../../components/Text'
+import { useLargeText } from '../../components/useRoom'
 
 /** A footer's sum, beside the button that acts on it. */
 export function TotalBar({
@@ -15,6 +17,13 @@ export function TotalBar({
   total: Baht
   action: ButtonProps
 }): ReactNode {
+  if (useLargeText())
+    return (
+      <>
+        <Line label={label} value={formatBaht(total)} />
+        <Button {...action} />
+      </>
+    )
   return (
     <Row gap="lg" between wrap>
       <Column gap="none" accessible>

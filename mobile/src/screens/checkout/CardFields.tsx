@@ -11,9 +11,9 @@ import {
   type CardForm,
   type PaymentCard,
 } from '@saoek/domain'
+import { FieldRow } from '../../components/FieldRow'
 import { FormText } from '../../components/FormFields'
 import { Icon } from '../../components/Icon'
-import { Row } from '../../components/Layout'
 import { Tag } from '../../components/Tag'
 import { TextField, type TextFieldProps } from '../../components/TextField'
 import { useWords } from '../../i18n'
@@ -77,16 +77,15 @@ export function CardFields({ control }: { control: CardControl }): ReactNode {
           )
         }
       />
-      <Row top gap="md">
+      <FieldRow>
         <TextField
           {...expiry}
-          grow
           label={words.expiry}
           placeholder={words.expiryExample}
           autoComplete="cc-exp"
         />
-        <TextField {...cvc} grow label={words.cvc} placeholder="CVC" autoComplete="cc-csc" />
-      </Row>
+        <TextField {...cvc} label={words.cvc} placeholder="CVC" autoComplete="cc-csc" />
+      </FieldRow>
       <FormText
         control={control}
         name="name"

@@ -28,6 +28,7 @@ import { useStack } from '../../navigation/hooks'
 import { TotalBar } from '../cart/TotalBar'
 import { OrderLines, OrderSums } from '../orders/OrderBill'
 import { CardSheet } from './CardSheet'
+import { CheckoutSkeleton } from './CheckoutSkeleton'
 import { DeliveryFields, useDeliveryChoice } from './DeliveryFields'
 import { PointsCard } from './PointsCard'
 import { TaxInvoiceRow } from './TaxInvoiceRow'
@@ -130,7 +131,9 @@ export function CheckoutForm({
   )
   return (
     <Page title={words.title} footer={footer}>
-      <Fetched query={items}>{() => (lines.length > 0 ? form : !paying && empty)}</Fetched>
+      <Fetched query={items} skeleton={<CheckoutSkeleton />}>
+        {() => (lines.length > 0 ? form : !paying && empty)}
+      </Fetched>
       {paying && (
         <CardSheet
           target={{ ...what, pointsUsed, taxInvoice, expectedPayTHB: payTHB }}

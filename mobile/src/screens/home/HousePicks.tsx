@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react'
 import { Section } from '../../components/Section'
+import { Skeleton } from '../../components/Skeleton'
 import { useIdeas } from '../../hooks/ideas'
 import { useWords } from '../../i18n'
 import { openTab } from '../../navigation/hooks'
 import { useIdeaSearch } from '../../store/ideaSearch'
-import { IdeaCardsSkeleton } from '../ideas/IdeaGrid'
 import { IdeaRail } from '../ideas/IdeaRail'
 
 export function HousePicks(): ReactNode {
@@ -27,7 +27,13 @@ export function HousePicks(): ReactNode {
       title={land ? words.housesThatFit : words.houses}
       action={{ label: seeAll, onPress: showAll }}
     >
-      {isLoading ? <IdeaCardsSkeleton columns={2} rows={1} /> : <IdeaRail ideas={houses} />}
+      {isLoading ? (
+        <Skeleton>
+          <IdeaRail />
+        </Skeleton>
+      ) : (
+        <IdeaRail ideas={houses} />
+      )}
     </Section>
   )
 }

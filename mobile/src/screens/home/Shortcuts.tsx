@@ -4,6 +4,7 @@ import { Card } from '../../components/Card'
 import { IconSquare } from '../../components/Icon'
 import { Row } from '../../components/Layout'
 import { Text } from '../../components/Text'
+import { useTileBasis } from '../../components/useRoom'
 import { useWords } from '../../i18n'
 import { openTab, useStack } from '../../navigation/hooks'
 import { radius, space } from '../../theme'
@@ -20,13 +21,14 @@ const SHORTCUTS = [
 export function Shortcuts(): ReactNode {
   const { tiles } = useWords('account').home
   const { navigate } = useStack()
+  const flexBasis = useTileBasis()
   return (
     <Row wrap style={styles.grid}>
       {SHORTCUTS.map(({ name, icon, tone, screen }) => (
         <Card
           key={name}
           onPress={() => (screen ? navigate(screen) : openTab('Ideas'))}
-          style={styles.tile}
+          style={[styles.tile, { flexBasis }]}
         >
           <IconSquare name={icon} tone={tone} size={44} />
           <Text variant="caption" strong align="center">
@@ -42,11 +44,10 @@ const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
   tile: {
     flexGrow: 1,
-    flexBasis: '30%',
     alignItems: 'center',
     gap: space.sm,
     paddingVertical: space.md,
-    paddingHorizontal: space.xs,
+    paddingHorizontal: 2,
     borderRadius: radius.tile,
   },
 })

@@ -6,7 +6,7 @@ import { ChipCloud } from '../../components/Choices'
 import { useWords, type Words } from '../../i18n'
 import { useStack } from '../../navigation/hooks'
 import { narrowIdeas, useAppliedLand, useIdeaSearch } from '../../store/ideaSearch'
-import { COUNTED_FILTERS } from './FilterSheet'
+import { COUNTED_FILTERS } from './CountFilter'
 import { LandSheet } from './LandSheet'
 import { describeLand } from './landWords'
 

@@ -1,6 +1,6 @@
-import { DESIGN_FEATURES, IDEA_COUNT_OPTIONS } from '@saoek/domain'
-import type { ReactNode } from 'react'
-import { Button } from '../../components/Button'
+import { DESIGN_FEATURES } from '@saoek/domain'
+import { useState, type ReactNode } from 'react'
+import { ButtonPair } from '../../components/ButtonPair'
 import { Chip } from '../../components/Chip'
 import { ChipCloud, Choices } from '../../components/Choices'
 import { Labelled } from '../../components/Labelled'
@@ -8,37 +8,38 @@ import { Sheet } from '../../components/Sheet'
 import { useIdeaFacets } from '../../hooks/ideas'
 import { useWords } from '../../i18n'
 import { narrowIdeas, useAppliedLand, useIdeaSearch } from '../../store/ideaSearch'
+import { COUNTED_FILTERS, CountFilter } from './CountFilter'
 import { TypedFilters } from './TypedFilters'
-
-export const COUNTED_FILTERS = ['bedrooms', 'bathrooms', 'storeys', 'parking'] as const
 
 export function FilterSheet({ onClose }: { onClose: () => void }): ReactNode {
   const words = useWords('ideas')
   const { done } = useWords('common')
   const filters = useIdeaSearch((search) => search.filters)
   const facets = useIdeaFacets({ ...filters, ...useAppliedLand() }).data
-  const { features = [] } = filters
+  const [resets, setResets] = useState(0)
+  const { features = [], q, category, style } = filters
+
+  // What was chosen outside the sheet stays.
+  function reset(): void {
+    useIdeaSearch.setState({ filters: { q, category, style } })
+    setResets(resets + 1)
+  }
+
   return (
     <Sheet
       title={words.filters.title}
       onClose={onClose}
-      footer={<Button label={facets ? words.filters.show(facets.total) : done} onPress={onClose} />}
+      footer={
+        <ButtonPair
+          lesser={{ label: words.reset, onPress: reset }}
+          main={{ label: facets ? words.filters.show(facets.total) : done, onPress: onClose }}
+        />
+      }
     >
       {COUNTED_FILTERS.map((name) => (
-        <Labelled key={name} label={words.facts[name]}>
-          <ChipCloud>
-            {IDEA_COUNT_OPTIONS[name].map((count) => (
-              <Chip
-                key={count}
-                label={words.filters.options[name](count)}
-                count={facets?.[name][count]}
-                chosen={filters[name] === count}
-                onPress={() => narrowIdeas({ [name]: filters[name] === count ? undefined : count })}
-              />
-            ))}
-          </ChipCloud>
-        </Labelled>
+        <CountFilter key={name} name={name} found={facets?.[name]} />
       ))}
+      <TypedFilters key={resets} />
       <Labelled label={words.filters.features}>
         <ChipCloud>
           {DESIGN_FEATURES.map((feature) => (
@@ -58,7 +59,6 @@ export function FilterSheet({ onClose }: { onClose: () => void }): ReactNode {
           ))}
         </ChipCloud>
       </Labelled>
-      <TypedFilters />
       <Choices
         label={words.filters.sort}
         options={words.filters.sorts}

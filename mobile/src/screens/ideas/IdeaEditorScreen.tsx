@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react'
 import { Banner } from '../../components/Banner'
 import { Card } from '../../components/Card'
 import { FetchedScreen } from '../../components/FetchedScreen'
+import { FieldRow } from '../../components/FieldRow'
 import { FormChoices, FormText, FormToggle } from '../../components/FormFields'
 import { FormPage } from '../../components/FormPage'
 import { FormUploads } from '../../components/FormUploads'
-import { Row } from '../../components/Layout'
 import { useCheckedForm } from '../../hooks/forms'
 import { useEditableIdea, useStoreIdea } from '../../hooks/ideas'
 import { useWords } from '../../i18n'
@@ -45,6 +45,16 @@ export function IdeaEditor({ idea }: { idea?: EditableIdea }): ReactNode {
     >
       <Card>
         <FormToggle control={control} name="published" label={words.published} />
+        {!idea?.fromLibrary && (
+          <FormUploads
+            control={control}
+            name="pictureIds"
+            label={words.photos}
+            purpose="public"
+            initial={idea?.photos}
+            onBusyChange={setUploading}
+          />
+        )}
         <FormText control={control} name="titleTh" label={words.titleTh} />
         <FormText control={control} name="titleEn" label={words.titleEn} />
         <FormText
@@ -73,14 +83,6 @@ export function IdeaEditor({ idea }: { idea?: EditableIdea }): ReactNode {
             label={filters.category}
             options={categories}
           />
-          <FormUploads
-            control={control}
-            name="pictureIds"
-            label={words.photos}
-            purpose="public"
-            initial={idea?.photos}
-            onBusyChange={setUploading}
-          />
           <FormText
             control={control}
             name="areaM2"
@@ -89,14 +91,13 @@ export function IdeaEditor({ idea }: { idea?: EditableIdea }): ReactNode {
             inputMode="decimal"
             optional
           />
-          <Row top gap="md">
+          <FieldRow>
             <FormText
               control={control}
               name="bedrooms"
               label={facts.bedrooms}
               inputMode="numeric"
               optional
-              grow
             />
             <FormText
               control={control}
@@ -104,17 +105,15 @@ export function IdeaEditor({ idea }: { idea?: EditableIdea }): ReactNode {
               label={facts.bathrooms}
               inputMode="numeric"
               optional
-              grow
             />
-          </Row>
-          <Row top gap="md">
+          </FieldRow>
+          <FieldRow>
             <FormText
               control={control}
               name="costMinTHB"
               label={words.costMin}
               suffix="฿"
               inputMode="decimal"
-              grow
             />
             <FormText
               control={control}
@@ -122,9 +121,8 @@ export function IdeaEditor({ idea }: { idea?: EditableIdea }): ReactNode {
               label={words.costMax}
               suffix="฿"
               inputMode="decimal"
-              grow
             />
-          </Row>
+          </FieldRow>
         </Card>
       )}
     </FormPage>

@@ -1,19 +1,23 @@
 import type { IdeaSummary } from '@saoek/domain'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
+import { CardBones } from '../../components/CardBones'
 import { Rail } from '../../components/Rail'
+import { useRailSlot } from '../../components/useRoom'
+import { space } from '../../theme'
 import { IdeaCard } from './IdeaCard'
+import { IDEA_CARD_SHAPE } from './IdeaGrid'
 
-export function IdeaRail({ ideas }: { ideas: IdeaSummary[] }): ReactNode {
+/** Until it has its ideas it shows their bones, for which it must stand in a `Skeleton`. */
+export function IdeaRail({ ideas }: { ideas?: IdeaSummary[] }): ReactNode {
+  const slot = { width: useRailSlot(232), paddingBottom: space.xs }
   return (
     <Rail gap="md">
-      {ideas.map((idea) => (
-        <View key={idea.id} style={styles.slot}>
-          <IdeaCard idea={idea} />
+      {(ideas ?? Array.from({ length: 5 }, () => null)).map((idea, place) => (
+        <View key={idea?.id ?? place} style={slot}>
+          {idea ? <IdeaCard idea={idea} /> : <CardBones {...IDEA_CARD_SHAPE} />}
         </View>
       ))}
     </Rail>
   )
 }
-
-const styles = StyleSheet.create({ slot: { width: 232, paddingBottom: 4 } })

@@ -12,7 +12,6 @@ import { Column, Row } from '../../components/Layout'
 import { Page } from '../../components/Page'
 import { RoundButton } from '../../components/RoundButton'
 import { Section } from '../../components/Section'
-import { DetailSkeleton } from '../../components/Skeleton'
 import { Tag } from '../../components/Tag'
 import { Text } from '../../components/Text'
 import { useIdea, useSimilarIdeas } from '../../hooks/ideas'
@@ -22,6 +21,7 @@ import { shareLink } from '../../lib/shareLink'
 import type { RouteProps } from '../../navigation/routes'
 import { CostSection } from './CostSection'
 import { IdeaRail } from './IdeaRail'
+import { IdeaSkeleton } from './IdeaSkeleton'
 import { NextSteps } from './NextSteps'
 import { PlanSection } from './PlanSection'
 import { PlotSection } from './PlotSection'
@@ -35,6 +35,12 @@ const FACT_ICONS: Partial<Record<IdeaFactLine['fact'], IconName>> = {
   coveredOutdoorM2: 'umbrella-outline',
   gardenM2: 'leaf-outline',
   parking: 'car-outline',
+}
+
+const SPACE_ICONS: typeof FACT_ICONS = {
+  ...FACT_ICONS,
+  bathrooms: undefined,
+  size: 'resize-outline',
 }
 
 function Cover({ idea }: { idea: Idea }): ReactNode {
@@ -58,13 +64,15 @@ function Cover({ idea }: { idea: Idea }): ReactNode {
 
 const Particulars = memo(function Particulars({ idea }: { idea: Idea }): ReactNode {
   const words = useWords('ideas')
+  // That a bathroom has one bathroom goes without saying, so its size stands there.
+  const icons = idea.category === 'house' ? FACT_ICONS : SPACE_ICONS
   const figures = ideaFactLines(idea, useLanguage()).flatMap(({ fact, ...line }) =>
-    FACT_ICONS[fact] ? { ...line, icon: FACT_ICONS[fact] } : [],
+    icons[fact] ? { ...line, icon: icons[fact] } : [],
   )
   return (
     <>
       <Figures figures={figures} />
-      <Text selectable>{idea.description}</Text>
+      {!!idea.description && <Text selectable>{idea.description}</Text>}
       {hasDesign(idea) && (
         <>
           {idea.category === 'house' && (
@@ -135,7 +143,7 @@ export function IdeaScreen({ route, navigation }: RouteProps<'Idea'>): ReactNode
       {known && <Cover idea={known} />}
       <Fetched
         query={{ data: whole, error, refetch }}
-        skeleton={<DetailSkeleton pictureRatio={known ? undefined : 4 / 3} />}
+        skeleton={<IdeaSkeleton withCover={!known} />}
       >
         {(idea) => (
           <AfterFirstPaint>

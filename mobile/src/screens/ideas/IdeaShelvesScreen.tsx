@@ -1,13 +1,15 @@
 import type { IdeaShelf } from '@saoek/domain'
 import type { ReactElement, ReactNode } from 'react'
+import { Column } from '../../components/Layout'
 import { ListPage } from '../../components/ListPage'
 import { Notice } from '../../components/Notice'
 import { Section } from '../../components/Section'
+import { Bone, Skeleton } from '../../components/Skeleton'
 import { useIdeaShelves } from '../../hooks/ideas'
 import { useWords } from '../../i18n'
 import { openTab } from '../../navigation/hooks'
 import { narrowIdeas, resetIdeaSearch } from '../../store/ideaSearch'
-import { IdeaCardsSkeleton } from './IdeaGrid'
+import { space } from '../../theme'
 import { IdeaRail } from './IdeaRail'
 
 function Shelf({ shelf: { id, total, ideas } }: { shelf: IdeaShelf }): ReactNode {
@@ -31,6 +33,19 @@ function Shelf({ shelf: { id, total, ideas } }: { shelf: IdeaShelf }): ReactNode
   )
 }
 
+function ShelvesSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      {[0, 1].map((shelf) => (
+        <Column key={shelf} style={{ marginTop: space.md }}>
+          <Bone width={120} height={18} />
+          <IdeaRail />
+        </Column>
+      ))}
+    </Skeleton>
+  )
+}
+
 const drawShelf = (shelf: IdeaShelf): ReactElement => <Shelf shelf={shelf} />
 
 export function IdeaShelvesScreen(): ReactNode {
@@ -43,8 +58,8 @@ export function IdeaShelvesScreen(): ReactNode {
       captionIcon="albums-outline"
       query={useIdeaShelves()}
       renderItem={drawShelf}
-      skeleton={<IdeaCardsSkeleton columns={2} rows={3} />}
-      empty={<Notice icon="albums-outline" title={words.noMatch} />}
+      skeleton={<ShelvesSkeleton />}
+      empty={<Notice icon="albums-outline" title={words.noneTitle} body={words.noneBody} />}
     />
   )
 }

@@ -10,8 +10,8 @@ import { useState, type ReactNode } from 'react'
 import { z } from 'zod'
 import { Banner } from '../../components/Banner'
 import { Button } from '../../components/Button'
+import { FieldRow } from '../../components/FieldRow'
 import { FormText } from '../../components/FormFields'
-import { Row } from '../../components/Layout'
 import { Segments } from '../../components/Segments'
 import { Sheet } from '../../components/Sheet'
 import { useCheckedForm } from '../../hooks/forms'
@@ -69,14 +69,13 @@ export function LandSheet({
     >
       <Segments options={words.ways} value={way} onChange={setWay} />
       {way === 'sides' ? (
-        <Row key="sides" top gap="md">
+        <FieldRow key="sides">
           <FormText
             control={sides.control}
             name="plotWidthM"
             label={words.width}
             suffix={words.metres}
             inputMode="decimal"
-            grow
           />
           <FormText
             control={sides.control}
@@ -84,11 +83,10 @@ export function LandSheet({
             label={words.depth}
             suffix={words.metres}
             inputMode="decimal"
-            grow
           />
-        </Row>
+        </FieldRow>
       ) : (
-        <Row key="deed" top gap="md">
+        <FieldRow key="deed">
           {Deed.keyof().options.map((unit) => (
             <FormText
               key={unit}
@@ -97,10 +95,9 @@ export function LandSheet({
               label={words[unit]}
               placeholder="0"
               inputMode="decimal"
-              grow
             />
           ))}
-        </Row>
+        </FieldRow>
       )}
       <Banner message={way === 'sides' ? words.assumed : `${words.approximate} ${words.assumed}`} />
       {land && (

@@ -15,17 +15,11 @@ export function OpsIdeasScreen(): ReactNode {
   const { navigate } = useStack()
   const [typed, setTyped] = useState('')
   const q = useSettled(typed)
+  const add = { label: words.editor.add, onPress: () => navigate('NewIdea') }
   return (
     <ListPage
       title={words.editor.title}
-      actions={
-        <RoundButton
-          variant="filled"
-          icon="add"
-          label={words.editor.add}
-          onPress={() => navigate('NewIdea')}
-        />
-      }
+      actions={<RoundButton variant="filled" icon="add" {...add} />}
       pinned={<SearchBox label={words.search} value={typed} onChangeText={setTyped} />}
       query={useAllIdeas(q)}
       resetKey={q}
@@ -39,11 +33,15 @@ export function OpsIdeasScreen(): ReactNode {
         />
       )}
       empty={
-        <Notice
-          icon="search-outline"
-          title={words.noMatch}
-          action={{ label: words.reset, onPress: () => setTyped('') }}
-        />
+        q ? (
+          <Notice
+            icon="search-outline"
+            title={words.noMatch}
+            action={{ label: words.reset, onPress: () => setTyped('') }}
+          />
+        ) : (
+          <Notice icon="bulb-outline" title={words.noneTitle} action={add} />
+        )
       }
     />
   )

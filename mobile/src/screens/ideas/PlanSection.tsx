@@ -22,7 +22,7 @@ export function PlanSection({
     <Section
       title={words.plan}
       action={{
-        label: words.mirror,
+        label: mirrored ? words.mirrored : words.mirror,
         icon: mirrored ? 'checkmark' : 'swap-horizontal',
         onPress: () => setMirrored(!mirrored),
       }}

@@ -2,7 +2,7 @@ import { formatQuantity, IdeaFilters, messagesIn } from '@saoek/domain'
 import { memo, useState, type ReactNode } from 'react'
 import type { z } from 'zod'
 import { Choices } from '../../components/Choices'
-import { Row } from '../../components/Layout'
+import { FieldRow } from '../../components/FieldRow'
 import { TextField, type TextFieldProps } from '../../components/TextField'
 import { useLanguage, useWords } from '../../i18n'
 import { narrowIdeas, useIdeaSearch } from '../../store/ideaSearch'
@@ -46,17 +46,22 @@ export const TypedFilters = memo(function TypedFilters(): ReactNode {
 
   return (
     <>
-      <TextField {...field('maxCostTHB')} label={words.budget} suffix="฿" placeholder="2,500,000" />
+      <TextField
+        {...field('maxCostTHB')}
+        label={words.budget}
+        suffix="฿"
+        placeholder={words.budgetExample}
+      />
       <Choices
         label={words.tier}
         options={tiers}
         value={tier}
         onChange={(chosen) => narrowIdeas({ tier: chosen })}
       />
-      <Row top gap="md">
-        <TextField {...field('minAreaM2')} grow label={words.minArea} suffix={squareMetres} />
-        <TextField {...field('maxAreaM2')} grow label={words.maxArea} suffix={squareMetres} />
-      </Row>
+      <FieldRow>
+        <TextField {...field('minAreaM2')} label={words.minArea} suffix={squareMetres} />
+        <TextField {...field('maxAreaM2')} label={words.maxArea} suffix={squareMetres} />
+      </FieldRow>
     </>
   )
 })

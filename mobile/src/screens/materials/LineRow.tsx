@@ -18,6 +18,7 @@ import { QuantityStepper } from '../../components/QuantityStepper'
 import { Tag } from '../../components/Tag'
 import { Tap } from '../../components/Tap'
 import { Text } from '../../components/Text'
+import { useLargeText } from '../../components/useRoom'
 import type { Reselect, SheetSource } from '../../hooks/materials'
 import { useLanguage, useWords } from '../../i18n'
 import { useStack } from '../../navigation/hooks'
@@ -72,6 +73,7 @@ export const LineRow = memo(
     const words = useWords('materials')
     const stack = useStack()
     const open = useOpenProduct()
+    const large = useLargeText()
     const label = NEEDS[line.need].label[useLanguage()]
 
     function setQty(qty: number): void {
@@ -83,8 +85,8 @@ export const LineRow = memo(
 
     return (
       <Column gap="sm" style={styles.line} testID={`line-${key}`}>
-        <Row style={styles.head}>
-          <Column grow>
+        <Row wrap={large} style={styles.head}>
+          <Column style={styles.need}>
             <Checkbox
               label={label}
               text={label}
@@ -105,7 +107,7 @@ export const LineRow = memo(
         )}
         {included && product && (
           <Tap onPress={() => open(product)} style={styles.product}>
-            <Thumb of={product} size={60} />
+            {!large && <Thumb of={product} size={60} />}
             <Column gap="none" grow>
               <Text variant="caption" strong>
                 {line.name}
@@ -132,7 +134,7 @@ export const LineRow = memo(
             <Text
               variant="caption"
               color="second"
-              grow
+              style={styles.each}
             >{`× ${formatPrice(product.priceTHB)}`}</Text>
             <Button
               small
@@ -154,5 +156,7 @@ export const LineRow = memo(
 const styles = StyleSheet.create({
   line: { padding: space.md },
   head: { marginVertical: -space.sm },
+  need: { flexGrow: 1, flexShrink: 1 },
+  each: { flexGrow: 1 },
   product: { flexDirection: 'row', gap: space.md },
 })

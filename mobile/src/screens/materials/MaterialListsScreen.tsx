@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { ListPage } from '../../components/ListPage'
 import { Notice } from '../../components/Notice'
 import { RecordCard } from '../../components/RecordCard'
+import { RowsSkeleton } from '../../components/Skeleton'
 import { useMaterialLists } from '../../hooks/materials'
 import { useLanguage, useWords } from '../../i18n'
 import { openTab, useStack } from '../../navigation/hooks'
@@ -38,6 +39,12 @@ export function MaterialListsScreen(): ReactNode {
     />
   )
   return (
-    <ListPage title={words.title} query={useMaterialLists()} renderItem={drawCard} empty={empty} />
+    <ListPage
+      title={words.title}
+      query={useMaterialLists()}
+      renderItem={drawCard}
+      skeleton={<RowsSkeleton square={56} />}
+      empty={empty}
+    />
   )
 }

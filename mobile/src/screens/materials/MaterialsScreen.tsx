@@ -28,6 +28,7 @@ import { useStack } from '../../navigation/hooks'
 import type { RouteProps } from '../../navigation/routes'
 import { CartButton } from '../shop/CartButton'
 import { ListActions } from './ListActions'
+import { MaterialsSkeleton } from './MaterialsSkeleton'
 import { NameSheet } from './NameSheet'
 import { RoomPicker } from './RoomPicker'
 import { StageCard } from './StageCard'
@@ -154,7 +155,11 @@ function MaterialsScreen(source: SheetSource): ReactNode {
   const words = useWords('materials')
   const stack = useStack()
   return (
-    <FetchedScreen title={words.title} query={useMaterialSheet(source)}>
+    <FetchedScreen
+      skeleton={<MaterialsSkeleton />}
+      title={words.title}
+      query={useMaterialSheet(source)}
+    >
       {(sheet) =>
         sheet.model ? (
           <MaterialsPage source={source} sheet={sheet} model={sheet.model} />

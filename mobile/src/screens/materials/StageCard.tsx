@@ -13,6 +13,7 @@ import { Column } from '../../components/Layout'
 import { Menu } from '../../components/Menu'
 import { Tap } from '../../components/Tap'
 import { Text } from '../../components/Text'
+import { useLargeText } from '../../components/useRoom'
 import type { Materials } from '../../hooks/materials'
 import { useLanguage, useWords } from '../../i18n'
 import { space } from '../../theme'
@@ -54,6 +55,8 @@ export function StageCard({
     : lines.some(({ inCart }) => inCart)
       ? words.inCart
       : lines.some(({ bought }) => bought) && words.bought
+  const large = useLargeText()
+  const total = !roomId && <Text variant="button">{formatPrice(totalTHB)}</Text>
   return (
     <Menu>
       <Tap aria-expanded={isOpen} onPress={() => setOpen(!isOpen)} style={styles.head}>
@@ -63,8 +66,9 @@ export function StageCard({
           <Text variant="caption" color="second">
             {[words.lineCount(lines.length), progress].filter(Boolean).join(' · ')}
           </Text>
+          {large && total}
         </Column>
-        {!roomId && <Text variant="button">{formatPrice(totalTHB)}</Text>}
+        {!large && total}
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} color="faint" />
       </Tap>
       {isOpen &&

@@ -14,7 +14,6 @@ import {
   type Product,
 } from '@saoek/domain'
 import { useState, type ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
 import { Button } from '../../components/Button'
 import { Fetched } from '../../components/Fetched'
 import { FetchedScreen } from '../../components/FetchedScreen'
@@ -34,9 +33,8 @@ import {
 import { useLanguage, useWords } from '../../i18n'
 import { useStack } from '../../navigation/hooks'
 import type { RouteProps } from '../../navigation/routes'
-import { space } from '../../theme'
 import { MissingScreen } from '../home/MissingScreen'
-import { ComparisonTable } from '../shop/ComparisonTable'
+import { ComparisonTable, TableSkeleton } from '../shop/ComparisonTable'
 import { ProductRow } from '../shop/ProductRow'
 
 interface ChoicesSheetProps {
@@ -149,9 +147,7 @@ function Swap({
   const buttons = products.map((product, index) => (
     <Button
       key={product.id}
-      small
-      grow
-      style={styles.button}
+      tight
       variant={index ? 'filled' : 'outlined'}
       label={index ? words.choose : words.current}
       spoken={index ? words.chooseNamed(product.name) : undefined}
@@ -185,10 +181,13 @@ function Swap({
 export function SwapScreen({ route }: RouteProps<'MaterialSwap'>): ReactNode {
   const { line, ...source } = route.params
   return (
-    <FetchedScreen title={useWords('materials').swap.action} query={useMaterialSheet(source)}>
+    <FetchedScreen
+      compact
+      skeleton={<TableSkeleton count={3} />}
+      title={useWords('materials').swap.action}
+      query={useMaterialSheet(source)}
+    >
       {(sheet) => <Swap source={source} sheet={sheet} lineKey={line} />}
     </FetchedScreen>
   )
 }
-
-const styles = StyleSheet.create({ button: { paddingHorizontal: space.xs } })

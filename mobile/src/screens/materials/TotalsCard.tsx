@@ -82,11 +82,12 @@ export function TotalsCard({
       </View>
       <Row wrap style={styles.legend}>
         {shares.map(({ stage, percent, ink }) => (
-          <Row key={stage} gap="xs">
+          <Row key={stage} gap="xs" style={styles.entry}>
             <View style={[styles.dot, ink]} />
             <Text
               variant="caption"
               color="onHeroSoft"
+              style={styles.entry}
             >{`${stages[stage]} ${Math.round(percent) || '<1'}%`}</Text>
           </Row>
         ))}
@@ -109,5 +110,6 @@ const useStyles = makeStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   legend: { rowGap: 0, columnGap: space.md },
+  entry: { flexShrink: 1 },
   dot: { width: 8, height: 8, borderRadius: 4 },
 }))

@@ -48,12 +48,14 @@ export const OrderLines = memo(function OrderLines({ items, folded }: OrderLines
         <Row key={item.productId ?? item.name} gap="md" accessible>
           <ItemPhoto item={item} size={52} />
           <Column gap="none" grow>
-            <Text numberOfLines={2}>{item.name}</Text>
+            <Text>{item.name}</Text>
             <Row between wrap>
-              <Text variant="caption" color="second">
-                {!!item.unit &&
-                  `${groupDigits(item.qty)} ${unitLabel(item.unit, language, item.qty)} × ${formatPrice(item.unitPrice)}`}
-              </Text>
+              {!!item.unit && (
+                <Text
+                  variant="caption"
+                  color="second"
+                >{`${groupDigits(item.qty)} ${unitLabel(item.unit, language, item.qty)} × ${formatPrice(item.unitPrice)}`}</Text>
+              )}
               <Text strong>{formatBaht(orderLineTotal(item))}</Text>
             </Row>
           </Column>

@@ -27,7 +27,7 @@ export function OrderCard({ order, onPress, note }: OrderCardProps): ReactNode {
       <Row gap="md">
         <ItemPhoto item={first} size={56} />
         <Column gap="none" grow>
-          <Text numberOfLines={others.length > 0 ? 1 : 2}>{first.name}</Text>
+          <Text numberOfLines={2}>{first.name}</Text>
           {others.length > 0 && (
             <Text variant="caption" color="second">
               {words.andMore(others.length)}

@@ -71,7 +71,7 @@ export function OrderSteps({ order }: { order: Order & Pick<DeskOrder, 'timeline
     state: status === 'cancelled' || status === 'refunded' ? 'stopped' : 'done',
     caption: formatMoment(at, language) + (by ? ` · ${words.desk.by(by.name)}` : ''),
     detail: status === 'shipped' && !!tracking && (
-      <Text strong selectable color="blue">
+      <Text strong selectable>
         {tracking}
       </Text>
     ),

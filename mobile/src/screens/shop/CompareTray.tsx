@@ -5,6 +5,7 @@ import { Button } from '../../components/Button'
 import { Row } from '../../components/Layout'
 import { Photo } from '../../components/Photo'
 import { RoundButton } from '../../components/RoundButton'
+import { useLargeText } from '../../components/useRoom'
 import { useWords } from '../../i18n'
 import { useStack } from '../../navigation/hooks'
 import { untickProducts, useShop } from '../../store/shop'
@@ -15,6 +16,8 @@ export function CompareTray(): ReactNode {
   const words = useWords('shop').compare
   const stack = useStack()
   const ticked = useShop((shop) => shop.ticked)
+  // Beside large text the pictures would be specks.
+  const places = useLargeText() ? 0 : MOST_COMPARED
   return (
     <Row style={styles.tray}>
       <RoundButton
@@ -24,7 +27,7 @@ export function CompareTray(): ReactNode {
         onPress={() => untickProducts()}
       />
       <Row gap="xs" grow>
-        {Array.from({ length: MOST_COMPARED }, (_, place) =>
+        {Array.from({ length: places }, (_, place) =>
           ticked[place] ? (
             <Photo
               key={ticked[place].id}

@@ -1,10 +1,9 @@
 import { groupDigits, type ProductFacet, type ProductPage } from '@saoek/domain'
 import type { ReactNode } from 'react'
-import { Button } from '../../components/Button'
+import { ButtonPair } from '../../components/ButtonPair'
 import { Chip } from '../../components/Chip'
 import { ChipCloud, Choices } from '../../components/Choices'
 import { Labelled } from '../../components/Labelled'
-import { Row } from '../../components/Layout'
 import { Sheet } from '../../components/Sheet'
 import type { ProductFilters } from '../../hooks/products'
 import { useWords } from '../../i18n'
@@ -49,15 +48,19 @@ interface FilterSheetProps extends FilterProps {
 
 export function FilterSheet({ page, onReset, onClose, ...props }: FilterSheetProps): ReactNode {
   const { filters: words, count } = useWords('shop')
+  const { done } = useWords('common')
   return (
     <Sheet
       title={words.title}
       onClose={onClose}
       footer={
-        <Row>
-          <Button variant="outlined" label={words.reset} onPress={onReset} />
-          <Button grow label={words.show(count(groupDigits(page?.total ?? 0)))} onPress={onClose} />
-        </Row>
+        <ButtonPair
+          lesser={{ label: words.reset, onPress: onReset }}
+          main={{
+            label: page ? words.show(count(groupDigits(page.total))) : done,
+            onPress: onClose,
+          }}
+        />
       }
     >
       <Choices

@@ -14,6 +14,7 @@ import { Banner } from '../../components/Banner'
 import { Button } from '../../components/Button'
 import { Checkbox } from '../../components/Checkbox'
 import { Fetched } from '../../components/Fetched'
+import { FieldRow } from '../../components/FieldRow'
 import { Column, Divider, Row } from '../../components/Layout'
 import { Segments } from '../../components/Segments'
 import { Sheet } from '../../components/Sheet'
@@ -21,6 +22,7 @@ import { RowsSkeleton } from '../../components/Skeleton'
 import { Text } from '../../components/Text'
 import { TextField } from '../../components/TextField'
 import { Toggle } from '../../components/Toggle'
+import { useLargeText } from '../../components/useRoom'
 import { useAddToCart } from '../../hooks/cart'
 import { useRelatedProducts } from '../../hooks/products'
 import { useLanguage, useWords } from '../../i18n'
@@ -44,13 +46,19 @@ function PartRow({
   onChange: (isWanted: boolean) => void
 }): ReactNode {
   const language = useLanguage()
+  const large = useLargeText()
   const [{ product: first }] = part.packs
+  const cost = (
+    <Text strong color={isWanted ? 'text' : 'faint'}>
+      {formatPrice(part.costTHB)}
+    </Text>
+  )
   return (
     <>
       <Divider />
       <Row top style={styles.part} testID="job-part">
         <Checkbox label={first.name} checked={isWanted} onChange={onChange} />
-        <Thumb of={first} size={44} />
+        {!large && <Thumb of={first} size={44} />}
         <Column gap="none" grow>
           {part.packs.map(({ product, qty }) => (
             <View key={product.id}>
@@ -63,10 +71,9 @@ function PartRow({
           <Text variant="caption" color="second">
             {describeJobPart(part, language)}
           </Text>
+          {large && cost}
         </Column>
-        <Text strong color={isWanted ? 'text' : 'faint'}>
-          {formatPrice(part.costTHB)}
-        </Text>
+        {!large && cost}
       </Row>
     </>
   )
@@ -111,21 +118,20 @@ function Job({
           onChange={(surface) => change({ surface })}
         />
       )}
-      <Row top wrap>
+      <FieldRow>
         {fields.map(({ name, error }) => (
-          <View key={name} style={styles.field}>
-            <TextField
-              label={words.figures[name]}
-              suffix={words.units[name]}
-              error={error}
-              inputMode="decimal"
-              selectTextOnFocus
-              value={String(draft[name])}
-              onChangeText={(text) => change({ [name]: text })}
-            />
-          </View>
+          <TextField
+            key={name}
+            label={words.figures[name]}
+            suffix={words.units[name]}
+            error={error}
+            inputMode="decimal"
+            selectTextOnFocus
+            value={String(draft[name])}
+            onChangeText={(text) => change({ [name]: text })}
+          />
         ))}
-      </Row>
+      </FieldRow>
       {product.category === 'tiles' && (
         <Toggle
           label={room.wet}
@@ -167,6 +173,5 @@ export function JobSheet(props: JobSheetProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexBasis: '28%' },
   part: { marginLeft: -space.md },
 })

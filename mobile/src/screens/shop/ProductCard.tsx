@@ -7,6 +7,7 @@ import { Photo } from '../../components/Photo'
 import { Rail } from '../../components/Rail'
 import { Tap } from '../../components/Tap'
 import { Text } from '../../components/Text'
+import { useRailSlot } from '../../components/useRoom'
 import { primeProduct } from '../../hooks/products'
 import { useWords } from '../../i18n'
 import { useStack } from '../../navigation/hooks'
@@ -17,6 +18,8 @@ import { Price, StockTag } from './Price'
 import { ROOM_SURFACES } from './RoomRow'
 
 const CARD_WIDTH = 160
+// Narrow enough that a third card peeks in on a small phone.
+const RAIL_CARD_WIDTH = 150
 
 export function useOpenProduct(): (product: Product) => void {
   const stack = useStack()
@@ -77,11 +80,11 @@ export const ProductCard = memo(function ProductCard({ product }: { product: Pro
 })
 
 export function ProductRail({ products }: { products: Product[] }): ReactNode {
-  const styles = useStyles()
+  const slot = { width: useRailSlot(RAIL_CARD_WIDTH), paddingBottom: space.xs }
   return (
     <Rail gap="md">
       {products.map((product) => (
-        <View key={product.id} style={styles.slot}>
+        <View key={product.id} style={slot}>
           <ProductCard product={product} />
         </View>
       ))}
@@ -95,5 +98,4 @@ const useStyles = makeStyles(({ colors }) => ({
   body: { flexGrow: 1, padding: space.md, paddingBottom: space.sm },
   stock: { position: 'absolute', top: space.sm, left: space.sm },
   foot: { paddingHorizontal: space.md - 2, borderTopWidth: 1, borderColor: colors.outline },
-  slot: { width: CARD_WIDTH, paddingBottom: space.xs },
 }))

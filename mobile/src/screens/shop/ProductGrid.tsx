@@ -1,9 +1,8 @@
 import type { Product } from '@saoek/domain'
 import { useState, type ReactElement, type ReactNode } from 'react'
-import { Column, Row } from '../../components/Layout'
+import { GridSkeleton } from '../../components/CardBones'
 import { ListPage } from '../../components/ListPage'
 import { Notice } from '../../components/Notice'
-import { Bone, Skeleton } from '../../components/Skeleton'
 import { useProducts, type ProductFilters } from '../../hooks/products'
 import { useWords } from '../../i18n'
 import { useShop } from '../../store/shop'
@@ -25,20 +24,6 @@ interface ProductGridProps {
 }
 
 const drawCard = (product: Product): ReactElement => <ProductCard product={product} />
-
-const GRID_SKELETON = (
-  <Skeleton>
-    {[0, 1].map((row) => (
-      <Row key={row} gap="md">
-        {[0, 1].map((column) => (
-          <Column key={column} grow>
-            <Bone aspectRatio={0.6} />
-          </Column>
-        ))}
-      </Row>
-    ))}
-  </Skeleton>
-)
 
 export function ProductGrid({ title, scope, lead }: ProductGridProps): ReactNode {
   const words = useWords('shop')
@@ -89,13 +74,13 @@ export function ProductGrid({ title, scope, lead }: ProductGridProps): ReactNode
         columns={columns}
         resetKey={lead ? scopeKey : JSON.stringify(filters)}
         renderItem={drawCard}
-        skeleton={GRID_SKELETON}
+        skeleton={<GridSkeleton columns={columns} aspectRatio={1.05} lines={5} />}
         empty={empty}
         pinned={<SearchDoor q={scope.q} />}
         header={
           <>
             {lead}
-            {(isNarrowed || page?.total !== 0) && (
+            {(isNarrowed || (page ? page.total > 0 : query.isLoading)) && (
               <ResultsHeader
                 {...filtering}
                 fixedCategory={scope.category}

@@ -1,17 +1,19 @@
 import { calculatorFor, groupDigits, type Product, type RelatedProducts } from '@saoek/domain'
 import { useState, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { isRefusal } from '../../api/failure'
 import { AfterFirstPaint } from '../../components/AfterFirstPaint'
 import { Fetched } from '../../components/Fetched'
-import { DetailSkeleton } from '../../components/Skeleton'
-import { Gallery } from '../../components/Gallery'
+import { Gallery, useGallerySize, type GalleryShape } from '../../components/Gallery'
 import { Column, Row } from '../../components/Layout'
 import { Menu, MenuRow } from '../../components/Menu'
 import { Page } from '../../components/Page'
 import { RoundButton } from '../../components/RoundButton'
 import { Section } from '../../components/Section'
+import { Bone, Skeleton } from '../../components/Skeleton'
 import { Tag } from '../../components/Tag'
 import { Text } from '../../components/Text'
+import { useAtDesk } from '../../components/useRoom'
 import { useQtyInCart } from '../../hooks/cart'
 import { useIdeasUsing } from '../../hooks/materials'
 import { useProduct, useRelatedProducts } from '../../hooks/products'
@@ -19,6 +21,7 @@ import { useWords } from '../../i18n'
 import { shareLink } from '../../lib/shareLink'
 import type { RouteProps } from '../../navigation/routes'
 import { useShop } from '../../store/shop'
+import { space } from '../../theme'
 import { IdeaRail } from '../ideas/IdeaRail'
 import { BuyBar } from './BuyBar'
 import { CartButton } from './CartButton'
@@ -30,35 +33,67 @@ import { ProductRail } from './ProductCard'
 import { FamilySwitch, Inclusions, Specifications } from './ProductFacts'
 import { ProductRow } from './ProductRow'
 
+/** A picture over a few lines, or at a desk beside them. */
+function Lead({ picture, children }: { picture: ReactNode; children: ReactNode }): ReactNode {
+  const atDesk = useAtDesk()
+  return (
+    <View style={atDesk ? styles.beside : styles.above}>
+      {picture}
+      <Column gap="xs" grow={atDesk}>
+        {children}
+      </Column>
+    </View>
+  )
+}
+
+function usePictureShape(): GalleryShape {
+  return { aspectRatio: 1.05, width: useAtDesk() ? 340 : undefined }
+}
+
+function ProductSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <Lead picture={<Bone {...useGallerySize(usePictureShape())} />}>
+        <Column>
+          <Bone width="45%" />
+          <Bone height={26} />
+          <Bone width="60%" height={26} />
+          <Bone width="35%" height={32} />
+        </Column>
+      </Lead>
+      <Bone height={180} />
+    </Skeleton>
+  )
+}
+
 function Summary({ product }: { product: Product }): ReactNode {
   const words = useWords('shop').detail
+  const shape = usePictureShape()
   const inCart = useQtyInCart(product.id)
   const isTicked = useShop(({ ticked }) => ticked.some(({ id }) => id === product.id))
+  const { id, pictures } = product
   return (
-    <>
-      {product.pictures.length > 0 && (
-        <Gallery key={product.id} pictures={product.pictures} aspectRatio={1.05} />
-      )}
-      <Column gap="xs">
-        <Text variant="caption" color="second">
-          {[product.brand, words.sku(product.sku)].filter(Boolean).join(' · ')}
-        </Text>
-        <Text variant="subtitle" role="heading" aria-level={2}>
-          {product.name}
-        </Text>
+    <Lead picture={pictures.length > 0 && <Gallery key={id} pictures={pictures} {...shape} />}>
+      <Text variant="caption" color="second">
+        {[product.brand, words.sku(product.sku)].filter(Boolean).join(' · ')}
+      </Text>
+      <Text variant="subtitle" role="heading" aria-level={2} maxFontSizeMultiplier={1.5}>
+        {product.name}
+      </Text>
+      <Row between wrap>
         <Price large product={product} />
-        <Row>
-          <Row wrap grow>
-            <StockTag product={product} />
-            {inCart > 0 && (
-              <Tag tone="blue" icon="cart-outline" label={words.inCart(groupDigits(inCart))} />
-            )}
-          </Row>
-          <CompareTick product={product} />
+        <CompareTick product={product} />
+      </Row>
+      {product.kind === 'material' && (
+        <Row wrap style={styles.tags}>
+          <StockTag product={product} />
+          {inCart > 0 && (
+            <Tag tone="blue" icon="cart-outline" label={words.inCart(groupDigits(inCart))} />
+          )}
         </Row>
-        {isTicked && <CompareTray />}
-      </Column>
-    </>
+      )}
+      {isTicked && <CompareTray />}
+    </Lead>
   )
 }
 
@@ -151,7 +186,7 @@ export function ProductScreen({ route }: RouteProps<'Product'>): ReactNode {
       actions={actions}
       footer={shown && <BuyBar product={shown} />}
     >
-      <Fetched query={query} skeleton={<DetailSkeleton pictureRatio={1.15} />}>
+      <Fetched query={query} skeleton={<ProductSkeleton />}>
         {(product) => (
           <>
             <Summary product={product} />
@@ -164,3 +199,9 @@ export function ProductScreen({ route }: RouteProps<'Product'>): ReactNode {
     </Page>
   )
 }
+
+const styles = StyleSheet.create({
+  above: { gap: space.md },
+  beside: { flexDirection: 'row', alignItems: 'center', gap: space.xl },
+  tags: { paddingVertical: space.xs },
+})

@@ -62,8 +62,8 @@ export function ResultsHeader({
           <FacetChips facet={quick} {...props} />
         </Rail>
       )}
-      <Row>
-        <Text variant="heading" role="status" grow>
+      <Row between wrap>
+        <Text variant="heading" role="status">
           {page && words.count(groupDigits(page.total))}
         </Text>
         <Chip icon="options-outline" label={words.filters.title} onPress={onOpenFilters} />

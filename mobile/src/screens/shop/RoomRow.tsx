@@ -1,8 +1,8 @@
 import { floorAreaOf, formatQuantity, KeptRoom, wallAreaOf, type JobSurface } from '@saoek/domain'
 import { useState, type ReactNode } from 'react'
 import { Button } from '../../components/Button'
+import { FieldRow } from '../../components/FieldRow'
 import { FormText, FormToggle } from '../../components/FormFields'
-import { Row } from '../../components/Layout'
 import { Menu, MenuRow } from '../../components/Menu'
 import { Sheet } from '../../components/Sheet'
 import { Text } from '../../components/Text'
@@ -38,7 +38,6 @@ function RoomSheet({
 
   const field = (name: keyof typeof UNMEASURED_ROOM): ReactNode => (
     <FormText
-      grow
       control={control}
       name={name}
       label={words.job.figures[name]}
@@ -54,14 +53,14 @@ function RoomSheet({
       unsaved={formState.isDirty}
       footer={<Button label={save} onPress={handleSubmit(keep)} />}
     >
-      <Row top gap="md">
+      <FieldRow>
         {field('widthM')}
         {field('depthM')}
-      </Row>
-      <Row top gap="md">
+      </FieldRow>
+      <FieldRow>
         {field('heightM')}
         {field('openingsM2')}
-      </Row>
+      </FieldRow>
       <Text variant="caption" color="second">
         {words.room.openingsHint}
       </Text>

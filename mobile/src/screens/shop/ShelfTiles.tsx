@@ -1,6 +1,6 @@
 import { productCategoryLabel, type ProductKind } from '@saoek/domain'
 import { useState, type ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Row } from '../../components/Layout'
 import { Photo } from '../../components/Photo'
 import { Section } from '../../components/Section'
@@ -11,8 +11,6 @@ import { useShelves } from '../../hooks/products'
 import { useLanguage, useWords } from '../../i18n'
 import { useStack } from '../../navigation/hooks'
 import { radius, space, useColumns, useContentBox } from '../../theme'
-
-const LABEL_HEIGHT = 22
 
 export function ShelfTiles({ kind }: { kind: ProductKind }): ReactNode {
   const words = useWords('shop')
@@ -32,7 +30,10 @@ export function ShelfTiles({ kind }: { kind: ProductKind }): ReactNode {
       <Row top wrap>
         {isLoading &&
           Array.from({ length: 2 * columns }, (_, place) => (
-            <Bone key={place} width={width} height={width + LABEL_HEIGHT} />
+            <View key={place} style={styles.tile}>
+              <Bone width={width} height={width} />
+              <Bone width={width / 2} height={18} />
+            </View>
           ))}
         {shelves.slice(0, isWhole ? undefined : 2 * columns).map(({ category, picture }) => (
           <Tap

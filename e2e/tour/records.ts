@@ -33,6 +33,8 @@ export async function prepareRecords(owner) {
       ideaId: bathroom,
       selection: { tier: 'standard' },
     })
+  if ((await list('/redemptions')).length === 0)
+    await owner.post('/points/redeem', { rewardId: (await list('/rewards'))[0].id })
 
   const first = async (path, query?) => (await list(path, query))[0].id
   const { lines } = (await owner.get(`/ideas/${bathroom}/materials`)).body

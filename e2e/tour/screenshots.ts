@@ -23,6 +23,8 @@ for (const stop of STOPS) {
     for (const locale of wanted(['th', 'en'])) {
       for (const state of states) {
         const { page, settle } = await visit(stop, state, locale)
+        // A blinking caret would make two runs differ.
+        await page.evaluate(() => (document.body.style.caretColor = 'transparent'))
         // Playwright's own screenshot waits and measures again, which `settle` has done.
         const camera = await page.context().newCDPSession(page)
         for (const { size, theme } of state === 'offline' ? VIEWS.toReversed() : VIEWS) {

@@ -44,8 +44,8 @@ function personAt(origin: string, who: string) {
 
 async function storageFor(origin: string, stop: Stop, state: State, known: Records) {
   if (stop.role === 'nobody') return undefined
-  // A cart is no list that can be blanked, so someone new shows it empty.
-  const isNew = state === 'empty' && ['Cart', 'Checkout'].includes(stop.name)
+  // A cart and a count of hearts are no lists that can be blanked, so someone new shows them empty.
+  const isNew = state === 'empty' && ['Cart', 'Checkout', 'SavedIdeas'].includes(stop.name)
   const storage = sessionOf(await personAt(origin, isNew ? 'newcomer' : stop.role))
   if (state !== 'empty')
     storage.origins[0].localStorage.push({

@@ -2,7 +2,7 @@ import { IdeaForm, type EditableIdea } from '@saoek/domain'
 import { useState, type ReactNode } from 'react'
 import { Banner } from '../../components/Banner'
 import { Card } from '../../components/Card'
-import { FetchedScreen } from '../../components/FetchedScreen'
+import { FetchedForm } from '../../components/FetchedForm'
 import { FieldRow } from '../../components/FieldRow'
 import { FormChoices, FormText, FormToggle } from '../../components/FormFields'
 import { FormPage } from '../../components/FormPage'
@@ -132,8 +132,8 @@ export function IdeaEditor({ idea }: { idea?: EditableIdea }): ReactNode {
 export function EditIdeaScreen({ route }: RouteProps<'EditIdea'>): ReactNode {
   const { editor: words } = useWords('ideas')
   return (
-    <FetchedScreen title={words.edit} query={useEditableIdea(route.params.id)}>
+    <FetchedForm title={words.edit} query={useEditableIdea(route.params.id)}>
       {(idea) => <IdeaEditor idea={idea} />}
-    </FetchedScreen>
+    </FetchedForm>
   )
 }

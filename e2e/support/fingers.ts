@@ -18,6 +18,8 @@ export async function drawFingers(page: Page, ...lines: [from: Point, to: Point]
       })),
     })
   }
+  // Lifted at speed, it would be a fling, and the browser would spend the next tap on stopping that.
+  await page.waitForTimeout(150)
   await screen.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
   await screen.detach()
 }

@@ -6,12 +6,12 @@ interface FetchedScreenProps<T> {
   title: string
   /** As the loaded screen is, so that its title stays in place. */
   compact?: boolean
-  skeleton?: ReactNode
+  skeleton: ReactNode
   query: Fetchable<T>
   children: (data: T) => ReactNode
 }
 
-/** For a screen that cannot be drawn without its record, as a form that edits one cannot. */
+/** For a screen that cannot be drawn without its record. */
 export function FetchedScreen<T>(props: FetchedScreenProps<T>): ReactNode {
   const { title, compact, skeleton, query, children } = props
   if (query.data !== undefined) return children(query.data)

@@ -2,9 +2,11 @@ import type { ReactNode } from 'react'
 import { useGallerySize } from '../../components/Gallery'
 import { Column, Row } from '../../components/Layout'
 import { Bone, Skeleton } from '../../components/Skeleton'
+import { useTileBasis } from '../../components/useRoom'
 
 export function IdeaSkeleton({ withCover }: { withCover: boolean }): ReactNode {
   const cover = useGallerySize()
+  const tile = { flexGrow: 1, flexBasis: useTileBasis() }
   return (
     <Skeleton>
       {withCover && (
@@ -17,15 +19,13 @@ export function IdeaSkeleton({ withCover }: { withCover: boolean }): ReactNode {
           </Column>
         </>
       )}
-      {[0, 1].map((row) => (
-        <Row key={row}>
-          {[0, 1, 2].map((tile) => (
-            <Column key={tile} grow>
-              <Bone height={92} />
-            </Column>
-          ))}
-        </Row>
-      ))}
+      <Row wrap>
+        {[0, 1, 2, 3, 4, 5].map((place) => (
+          <Column key={place} style={tile}>
+            <Bone height={96} />
+          </Column>
+        ))}
+      </Row>
       <Bone />
       <Bone />
       <Bone width="60%" />

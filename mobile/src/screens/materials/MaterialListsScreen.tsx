@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { ListPage } from '../../components/ListPage'
 import { Notice } from '../../components/Notice'
 import { RecordCard } from '../../components/RecordCard'
-import { RowsSkeleton } from '../../components/Skeleton'
+import { RecordsSkeleton } from '../../components/RecordsSkeleton'
 import { useMaterialLists } from '../../hooks/materials'
 import { useLanguage, useWords } from '../../i18n'
 import { openTab, useStack } from '../../navigation/hooks'
@@ -43,7 +43,7 @@ export function MaterialListsScreen(): ReactNode {
       title={words.title}
       query={useMaterialLists()}
       renderItem={drawCard}
-      skeleton={<RowsSkeleton square={56} />}
+      skeleton={<RecordsSkeleton square={64} />}
       empty={empty}
     />
   )

@@ -83,7 +83,14 @@ export function OrderScreen({ route }: RouteProps<'Order'>): ReactNode {
       title={query.data ? words.named(query.data.number) : words.order}
       onRefresh={query.refetch}
     >
-      <Fetched query={query} skeleton={<Card><TimelineSkeleton /></Card>}>
+      <Fetched
+        query={query}
+        skeleton={
+          <Card>
+            <TimelineSkeleton />
+          </Card>
+        }
+      >
         {(order) => (
           <>
             <PaymentPrompt order={order} />

@@ -1,6 +1,11 @@
 import { useDeferredValue, type ReactNode } from 'react'
 
-/** Draws its children in the background after the frame around them, so that a tap shows at once. */
+/** False for a component's first frame. The next is drawn in the background. */
+export function usePainted(): boolean {
+  return useDeferredValue(true, false)
+}
+
+/** Draws its children after the frame around them, so that a tap shows at once. */
 export function AfterFirstPaint({ children }: { children: ReactNode }): ReactNode {
-  return useDeferredValue(true, false) && children
+  return usePainted() && children
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native'
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack'
-import type { CSSProperties, ReactNode } from 'react'
+import { useDeferredValue, type CSSProperties, type ReactNode } from 'react'
 
 // An opaque screen would undo the layout of the one beneath, whose list would then lose its place.
 export const STACK_OPTIONS: NativeStackNavigationOptions = {
@@ -14,6 +14,7 @@ const FILL: CSSProperties = { display: 'flex', flexDirection: 'column', flex: 1,
 export function Covered({ children }: { children: ReactNode }): ReactNode {
   const focused = useIsFocused()
   // Unlike `visibility`, this is not inherited, so changing it does not restyle the whole screen.
-  const contentVisibility = focused ? undefined : 'hidden'
+  // It waits for the screen's list to come to rest, since a hidden row is slow to measure.
+  const contentVisibility = useDeferredValue(focused) || focused ? undefined : 'hidden'
   return <div style={{ ...FILL, contentVisibility }}>{children}</div>
 }

@@ -9,6 +9,7 @@ import {
 } from '@saoek/domain'
 import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { usePainted } from '../../components/AfterFirstPaint'
 import { Banner } from '../../components/Banner'
 import { Button } from '../../components/Button'
 import { Fetched } from '../../components/Fetched'
@@ -113,7 +114,7 @@ export function CartScreen(): ReactNode {
 
   const cart = query.data
   const { items = [], saved = [] } = cart ?? {}
-  const totals = useTotals(cart)
+  const totals = useTotals(usePainted() ? cart : undefined)
   const filled = items.length > 0
   const weight =
     totals.weightKg >= 1 ? ` · ${words.weight(formatQuantity(totals.weightKg, 0))}` : ''

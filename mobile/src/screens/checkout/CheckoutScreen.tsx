@@ -1,5 +1,6 @@
 import type { Baht } from '@saoek/domain'
 import type { ReactNode } from 'react'
+import { usePainted } from '../../components/AfterFirstPaint'
 import type { Fetchable } from '../../components/Fetched'
 import { Notice } from '../../components/Notice'
 import { useCart } from '../../hooks/cart'
@@ -13,9 +14,11 @@ import { CheckoutForm, type QuotedWork } from './CheckoutForm'
 
 function CartCheckout(): ReactNode {
   const cart = useCart()
+  // The first frame shows no lines, so it need not add them up.
+  const lines = usePainted() ? cart.data?.items : undefined
   return (
     <CheckoutForm
-      items={{ ...cart, data: cart.data?.items }}
+      items={{ ...cart, data: lines }}
       pointsAvailable={cart.data?.pointsAvailable ?? 0}
       empty={<EmptyCart />}
     />

@@ -6,9 +6,9 @@ export class RawReply {
 }
 
 /** JSON that is already text, such as a page that PostgreSQL put together. */
-export function jsonText(text: string): RawReply {
+export function jsonText(text: string | Buffer): RawReply {
   return new RawReply((res) => {
-    const bytes = Buffer.from(text)
+    const bytes = typeof text === 'string' ? Buffer.from(text) : text
     res.setHeader('Content-Type', 'application/json; charset=utf-8')
     res.setHeader('Content-Length', bytes.length)
     res.end(bytes)

@@ -43,6 +43,11 @@ export async function readFingerprints(db: Db): Promise<Set<string | null>> {
   return new Set(rows.map(({ fingerprint }) => fingerprint))
 }
 
+/** Changes whenever any idea does. */
+export async function readIdeaEdition(db: Db): Promise<string> {
+  return (await db.query<{ id: string }>('SELECT id FROM idea_edition', [])).rows[0].id
+}
+
 export async function firstPlace(db: Db): Promise<number> {
   const { rows } = await db.query<{ place: number }>(
     'SELECT COALESCE(min(place), 0) AS place FROM ideas',
@@ -62,6 +67,8 @@ export async function writeIdeas(db: Db, rows: Record<string, unknown>[]): Promi
   await db.query(
     `WITH listed AS (
        INSERT INTO ideas SELECT * FROM json_populate_recordset(NULL::ideas, $1) ${overwrite(DERIVED)}
+     ), edition AS (
+       UPDATE idea_edition SET id = gen_random_uuid()
      )
      INSERT INTO idea_contents (id, ${CONTENT})
      SELECT id, shipped, edits, model, fingerprint, card_en, card_th, array_to_tsvector(words)

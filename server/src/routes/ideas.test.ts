@@ -220,6 +220,26 @@ describe('ops', () => {
     })
   })
 
+  it('shows a change at once in lists that were often asked for, in each language', async () => {
+    const { id, style } = houses[2]
+    const query = { category: 'house', style }
+    const seen = async (person) => [
+      (await person.call(listIdeas, { query })).items.find((idea) => idea.id === id)?.title,
+      (await person.call(countIdeaFacets, { query })).total,
+      (await person.call(listIdeaShelves)).items.find((shelf) => shelf.id === style).total,
+    ]
+    const { titleEn, titleTh } = (await ops.get(`/ops/ideas/${id}`)).body
+    const { total } = await owner.call(listIdeas, { query })
+    for (let visit = 0; visit < 3; visit++) {
+      expect(await seen(owner)).toEqual([titleEn, total, total])
+      expect(await seen(owner.in('th'))).toEqual([titleTh, total, total])
+    }
+
+    await ops.patch(`/ops/ideas/${id}`, { published: false })
+    expect(await seen(owner)).toEqual([undefined, total - 1, total - 1])
+    expect(await seen(owner.in('th'))).toEqual([undefined, total - 1, total - 1])
+  })
+
   it('costs the library again when a rate changes', async () => {
     const { body: rates } = await ops.get('/rates')
     await ops.put('/ops/rates', { ...rates, new_build: { ...rates.new_build, basic: '20,000' } })

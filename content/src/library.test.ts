@@ -6,6 +6,7 @@ import {
   IDEA_CATEGORIES,
   IDEA_STYLES,
   isGardenRoom,
+  isIndoorRoom,
   measureDesign,
   rectsOverlap,
   storeyWalls,
@@ -212,5 +213,40 @@ describe('the words', () => {
       description.en.includes('Thai kitchen') === facts.features.includes('thai_kitchen') &&
       description.en.includes('covered parking') === facts.parking > 0
     expect(breaking(houses, isTrue)).toEqual([])
+  })
+
+  const roomsOf = ({ storeys }, wanted) =>
+    storeys.flatMap(({ rooms }) => rooms.filter(({ kind }) => kind === wanted))
+  const indoorM2 = ({ rooms }) => unionArea(rooms.filter(isIndoorRoom))
+  it.each([
+    ['Buddha room', (model) => roomsOf(model, 'buddha_room').length > 0],
+    ['office', (model) => roomsOf(model, 'office').length > 0],
+    ['balcony', (model) => roomsOf(model, 'balcony').length > 0],
+    ['terrace', (model) => roomsOf(model, 'terrace').length > 0],
+    ['stilts', (model) => model.floorHeight >= 2],
+    ['upstairs larger than down', ({ storeys }) => indoorM2(storeys[1]) > indoorM2(storeys[0])],
+    [
+      'front door opens on a hall',
+      ({ storeys }) => /^hall/.test(storeys[0].openings.find(({ kind }) => kind === 'entrance').to),
+    ],
+  ])('say “%s” only where the plan bears it out', (claim, holds) => {
+    const claiming = houses.filter(({ description }) => description.en.includes(claim))
+    expect(claiming.length).toBeGreaterThan(0)
+    expect(breaking(claiming, ({ model }) => holds(model))).toEqual([])
+  })
+
+  it('say whom each house suits', () => {
+    expect(breaking(houses, ({ description }) => description.th.includes('เหมาะ'))).toEqual([])
+  })
+
+  it('share at most one sentence, numbers aside, with the next house in the style', () => {
+    const sentences = ({ description }) => description.en.replace(/\d[\d.]*/g, '#').split('. ')
+    const readsFresh = (house) => {
+      const next = houses
+        .slice(houses.indexOf(house) + 1)
+        .find(({ style }) => style === house.style)
+      return !next || sentences(house).filter((one) => sentences(next).includes(one)).length <= 1
+    }
+    expect(breaking(houses, readsFresh)).toEqual([])
   })
 })

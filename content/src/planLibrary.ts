@@ -15,6 +15,7 @@ import type { SpaceLayout } from './planner/spaces/space'
 import { describeHouse } from './words/houseWords'
 import { houseName } from './words/names'
 import { paragraph } from './words/phrase'
+import { Rota } from './words/rota'
 import { spaceWords } from './words/spaceWords'
 
 function withPictures(
@@ -32,6 +33,7 @@ function withPictures(
 
 function housesIn(style: IdeaStyle, takenPlans: Set<string>): LibraryIdea[] {
   const houses: LibraryIdea[] = []
+  const rota = new Rota(seeded(style))
   for (const [index, brief] of briefsOf(style).entries()) {
     const title = paragraph(houseName(style, index))
     const model = planHouse(
@@ -40,7 +42,7 @@ function housesIn(style: IdeaStyle, takenPlans: Set<string>): LibraryIdea[] {
       houses.map((house) => house.model),
       takenPlans,
     )
-    const description = describeHouse(seeded(title.en), brief, model)
+    const description = describeHouse(rota, brief, model)
     houses.push(
       withPictures({ category: 'house', style, title, description, model }, [
         'street',

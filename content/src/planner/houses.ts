@@ -17,7 +17,7 @@ import { furnish } from './furnishing'
 import { placeRoofs } from './roofing'
 import { planSignature } from './signature'
 import { STYLE_RULES } from './styleRules'
-import { placeWindows } from './windows'
+import { addFanlights, placeWindows } from './windows'
 
 const MOST_DRAWS = 40_000
 /** Plans to choose from for the smallest house. Larger ones are rarer, and get fewer. */
@@ -84,7 +84,8 @@ function attempt(
       glazing,
       hasBackDoor: level === 0 && floorHeight < 0.9,
     })
-    return { rooms, openings: [...doors, ...placeWindows(rooms, doors, glazing)], furniture: [] }
+    const openings = addFanlights([...doors, ...placeWindows(rooms, doors, glazing)], glazing)
+    return { rooms, openings, furniture: [] }
   })
   const cutOff = accessFault(storeys)
   if (cutOff) return cutOff

@@ -158,7 +158,8 @@ function wingRoofs(wing: Wing, rules: StyleRules, floorHeight: number): DesignRo
       wing.name === 'portico'
         ? pulledIn(rect, ['back'], -2.5)
         : pulledIn(rect, walls, shape.overhang)
-    return { ...seat, ...shape, base: toCentimetres(shape.base), storey: wing.storey }
+    const roof = { ...seat, ...shape, base: toCentimetres(shape.base), storey: wing.storey }
+    return rules.glazedGables && roof.form === 'gable' ? { ...roof, glazed: true } : roof
   })
 }
 

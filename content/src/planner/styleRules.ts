@@ -6,6 +6,8 @@ export interface Glazing {
   widest: number
   sill: number
   head: number
+  /** Whether tall openings get an arch of glass. */
+  fanlights?: boolean
 }
 
 /** How a style shapes the model. Its colours and details are in scenes/looks. */
@@ -18,6 +20,7 @@ export interface StyleRules {
   glazing: Glazing
   floorHeights: number[]
   cantilevers?: boolean
+  glazedGables?: boolean
   symmetric?: boolean
   /** Whether the front always has a long veranda. */
   verandas?: boolean
@@ -83,6 +86,7 @@ export const STYLE_RULES: Record<IdeaStyle, StyleRules> = {
     roofsByBay: true,
     glazing: { share: 0.62, widest: 3, sill: 0.3, head: 2.55 },
     floorHeights: [0.3, 0.45],
+    glazedGables: true,
   },
   japanese: {
     roof: roof('gable', 24, 0.95, 'concrete_tile'),
@@ -103,7 +107,7 @@ export const STYLE_RULES: Record<IdeaStyle, StyleRules> = {
     roof: roof('hip', 32, 0.75, 'clay_tile'),
     canopy: 'hip',
     roofsByBay: false,
-    glazing: { share: 0.47, widest: 1, sill: 0.6, head: 2.2 },
+    glazing: { share: 0.47, widest: 1, sill: 0.6, head: 2.2, fanlights: true },
     floorHeights: [0.6, 0.75],
     symmetric: true,
   },

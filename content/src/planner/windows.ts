@@ -92,6 +92,12 @@ function roomWindows(
   )
 }
 
+const takesFanlight = ({ kind, sill, head }: DesignOpening): boolean =>
+  kind !== 'door' && kind !== 'passage' && head - sill > 1.2
+
+export const addFanlights = (openings: DesignOpening[], { fanlights }: Glazing): DesignOpening[] =>
+  openings.map((gap) => (fanlights && takesFanlight(gap) ? { ...gap, fanlight: true } : gap))
+
 export const placeWindows = (
   rooms: DesignRoom[],
   doors: DesignOpening[],

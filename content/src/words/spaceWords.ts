@@ -7,6 +7,7 @@ import {
 } from '@saoek/domain'
 import type { SpaceLayout } from '../planner/spaces/space'
 import { paragraph, type Phrase } from './phrase'
+import { SPACE_PITCHES } from './spacePitches'
 import { STYLE_WORDS } from './styleWords'
 
 const ROOFS: Record<RoofCovering, Phrase> = {
@@ -26,7 +27,7 @@ const ROOFS: Record<RoofCovering, Phrase> = {
 }
 
 export function spaceWords(
-  { name, pitch }: SpaceLayout,
+  { name, styles }: SpaceLayout,
   style: IdeaStyle,
   model: DesignModel,
 ): Pick<LibraryIdea, 'title' | 'description'> {
@@ -36,13 +37,17 @@ export function spaceWords(
     model.scope === 'room'
       ? [inside]
       : model.roofs.slice(0, 1).map(({ covering }) => ROOFS[covering])
+  const turn = styles.indexOf(style)
+  const size = `${width} × ${depth}`
+  const sizes: Phrase[] = [
+    [`It takes ${size} m.`, `ใช้พื้นที่ ${size} ม.`],
+    [`Allow ${size} m for it.`, `ควรเตรียมพื้นที่ไว้ ${size} ม.`],
+    [`As drawn, it measures ${size} m.`, `ขนาดตามแบบคือ ${size} ม.`],
+  ]
   // "Thai contemporary Thai kitchen" would stutter.
   const nameEn = styleName[0].startsWith('Thai') ? name[0].replace('Thai ', 'back ') : name[0]
   return {
     title: paragraph([`${styleName[0]} ${nameEn}`, `${name[1]} สไตล์${styleName[1]}`]),
-    description: paragraph(pitch, ...finish, [
-      `In the ${styleName[0]} style shown, it takes ${width} × ${depth} m.`,
-      `แบบสไตล์${styleName[1]}นี้ใช้พื้นที่ ${width} × ${depth} ม.`,
-    ]),
+    description: paragraph(SPACE_PITCHES[name[0]][turn], ...finish, sizes[turn % sizes.length]),
   }
 }

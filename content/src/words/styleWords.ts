@@ -20,6 +20,19 @@ export const STYLE_WORDS: Record<IdeaStyle, StyleWords> = {
         'Flat roofs and long windows give it a clean line from the street.',
         'หลังคาแบนกับหน้าต่างแนวยาวให้เส้นสายเรียบคมเมื่อมองจากถนน',
       ],
+      [
+        'Outside it is all straight edges, with no eaves to break the outline.',
+        'ภายนอกเป็นเส้นตรงทั้งหลัง ไม่มีชายคามาตัดรูปทรง',
+      ],
+      ['A concrete roof keeps heavy rain quiet.', 'หลังคาคอนกรีตช่วยให้เงียบแม้ฝนตกหนัก'],
+      [
+        'Broad panes and bare walls do without ornament.',
+        'กระจกบานกว้างกับผนังเรียบสวยได้โดยไม่ต้องมีลวดลาย',
+      ],
+      [
+        'The parapet gives it the look of a set of crisp blocks.',
+        'ผนังบังหลังคาทำให้บ้านดูเป็นกล่องเหลี่ยมคม',
+      ],
     ],
     inside: [
       'Pale marble is set against dark timber and black fittings.',
@@ -37,6 +50,12 @@ export const STYLE_WORDS: Record<IdeaStyle, StyleWords> = {
         'Pale walls and a few square windows leave little to clean or repaint.',
         'ผนังสีอ่อนกับหน้าต่างเหลี่ยมไม่กี่บานทำให้ดูแลรักษาง่าย',
       ],
+      ['Deep frames shade each window like a hood.', 'กรอบหน้าต่างยื่นลึกช่วยบังแดดให้ทุกบาน'],
+      [
+        'The roof slopes one way, so the rain is easy to collect.',
+        'หลังคาลาดทางเดียว จึงรองน้ำฝนได้ง่าย',
+      ],
+      ['Timber at the entrance warms the white walls.', 'ผนังไม้ตรงทางเข้าช่วยให้บ้านสีขาวดูอบอุ่น'],
     ],
     inside: [
       'White surfaces and light oak make it feel larger.',
@@ -54,6 +73,15 @@ export const STYLE_WORDS: Record<IdeaStyle, StyleWords> = {
         'Metre-deep eaves shade the walls, and stone facing keeps the front smart.',
         'ชายคายื่นหนึ่งเมตรช่วยบังแดด ผนังกรุหินทำให้หน้าบ้านดูภูมิฐาน',
       ],
+      ['Stone-footed piers give the front some weight.', 'เสาฐานกรุหินทำให้หน้าบ้านดูมั่นคง'],
+      [
+        'Its hip roof and framed windows sit easily in any street.',
+        'หลังคาปั้นหยากับหน้าต่างมีคิ้วบัวเข้ากับบ้านข้างเคียงได้ทุกย่าน',
+      ],
+      [
+        'Concrete roof tiles are easy to find when one needs replacing.',
+        'กระเบื้องหลังคาคอนกรีตหาซื้อเปลี่ยนได้ง่าย',
+      ],
     ],
     inside: ['Warm stone tones and brass will not date.', 'โทนหินสีอุ่นกับทองเหลืองดูดีได้นานไม่ตกยุค'],
   },
@@ -64,6 +92,15 @@ export const STYLE_WORDS: Record<IdeaStyle, StyleWords> = {
       [
         'Walls of glass sit in the shade of a wide, timber-lined roof.',
         'ผนังกระจกอยู่ในร่มของหลังคากว้างกรุฝ้าไม้',
+      ],
+      [
+        'The flat roof reaches 1.25 m past the walls to keep off the sun.',
+        'หลังคาแบนยื่นพ้นผนัง 1.25 ม. ช่วยกันแดด',
+      ],
+      ['Low sills bring the garden into view from a chair.', 'ขอบหน้าต่างต่ำ นั่งอยู่ในบ้านก็เห็นสวน'],
+      [
+        'Slim posts and timber soffits give it the air of a resort.',
+        'เสาเพรียวกับฝ้าชายคาไม้ให้บรรยากาศแบบรีสอร์ต',
       ],
     ],
     inside: [
@@ -82,6 +119,12 @@ export const STYLE_WORDS: Record<IdeaStyle, StyleWords> = {
         'A skirt of eaves under the sunburst gable shades the tall windows.',
         'ชายคาปีกนกใต้หน้าจั่วลายแสงอาทิตย์ช่วยบังแดดให้หน้าต่างทรงสูง',
       ],
+      [
+        'The roof is a Thai house’s, and the rooms under it are today’s.',
+        'หลังคาเป็นทรงเรือนไทย ส่วนห้องข้างใต้จัดแบบบ้านสมัยนี้',
+      ],
+      ['Timber posts and brackets carry the wide eaves.', 'เสาไม้และค้ำยันรับชายคากว้าง'],
+      ['Teak rays fan across each gable, above pale walls.', 'หน้าจั่วไม้สักลายรัศมีตัดกับผนังสีอ่อน'],
     ],
     inside: [
       'Celadon green, teak and brass give it a Thai character.',
@@ -98,6 +141,18 @@ export const STYLE_WORDS: Record<IdeaStyle, StyleWords> = {
       [
         'Low eaves and small shuttered windows keep out both sun and the northern cold.',
         'ชายคาต่ำกับหน้าต่างบานเล็กช่วยกันทั้งแดดและลมหนาวของภาคเหนือ',
+      ],
+      [
+        'Lapped boards and steep tiled roofs follow the old northern houses.',
+        'ฝาไม้ตีซ้อนเกล็ดกับหลังคากระเบื้องทรงสูงถอดแบบจากเรือนเก่าทางเหนือ',
+      ],
+      [
+        'It stands on timber posts, and air moves freely beneath.',
+        'ตัวเรือนตั้งบนเสาไม้ ลมลอดใต้พื้นได้สะดวก',
+      ],
+      [
+        'Carved kalae mark it as Lanna from the end of the lane.',
+        'กาแลแกะสลักบอกความเป็นล้านนาตั้งแต่ปากซอย',
       ],
     ],
     inside: [
@@ -116,6 +171,15 @@ export const STYLE_WORDS: Record<IdeaStyle, StyleWords> = {
         'Sharp gables and tall windows suit a plot with a view.',
         'จั่วแหลมกับหน้าต่างบานสูงเหมาะกับที่ดินที่มีวิว',
       ],
+      ['Glass set high in the gables glows after dark.', 'ช่องแสงบนหน้าจั่วส่องสว่างยามค่ำ'],
+      [
+        'A dark metal roof and pale timber gables give it the look of a barn.',
+        'หลังคาเมทัลชีทสีเข้มกับหน้าจั่วไม้สีอ่อนให้รูปทรงแบบโรงนา',
+      ],
+      [
+        'Clipped eaves keep the outline as simple as a child’s drawing.',
+        'ชายคาสั้นทำให้ทรงบ้านเรียบง่ายเหมือนภาพวาด',
+      ],
     ],
     inside: ['Soft blue-grey and pale wood keep it bright.', 'สีฟ้าอมเทากับไม้สีอ่อนทำให้ห้องสว่างสบายตา'],
   },
@@ -129,6 +193,15 @@ export const STYLE_WORDS: Record<IdeaStyle, StyleWords> = {
       [
         'Timber frames and long, low eaves make it calm from the street.',
         'กรอบไม้กับชายคายาวต่ำทำให้บ้านดูสงบและอบอุ่น',
+      ],
+      ['Slatted screens soften the light at the windows.', 'ระแนงหน้าต่างช่วยกรองแสงให้นุ่มลง'],
+      [
+        'Dark tiles and natural timber make a quiet backdrop for a garden.',
+        'กระเบื้องสีเข้มกับไม้สีธรรมชาติเป็นฉากหลังที่สงบให้สวน',
+      ],
+      [
+        'The gentle gable reaches almost a metre past the walls.',
+        'หลังคาจั่วลาดน้อยยื่นพ้นผนังเกือบหนึ่งเมตร',
       ],
     ],
     inside: [
@@ -147,6 +220,9 @@ export const STYLE_WORDS: Record<IdeaStyle, StyleWords> = {
         'Black steel grids and red brick only look better with age.',
         'หน้าต่างตารางเหล็กสีดำกับอิฐแดงยิ่งเก่ายิ่งมีเสน่ห์',
       ],
+      ['The jagged roofline is borrowed from old factories.', 'แนวหลังคาหยักหยิบยืมมาจากโรงงานเก่า'],
+      ['Big gridded windows give the rooms a studio’s light.', 'หน้าต่างตารางบานใหญ่ให้แสงแบบสตูดิโอ'],
+      ['Brick, cement and steel are left as they are.', 'อิฐ ปูน และเหล็กโชว์ผิวจริงโดยไม่ปิดทับ'],
     ],
     inside: [
       'Brick, bare cement and black steel stand up to hard use.',
@@ -163,6 +239,12 @@ export const STYLE_WORDS: Record<IdeaStyle, StyleWords> = {
       [
         'Louvred shutters let in air without glare, under a clay-tiled hip roof.',
         'หน้าต่างบานเกล็ดรับลมโดยไม่รับแดด ใต้หลังคาปั้นหยากระเบื้องดินเผา',
+      ],
+      ['A fanlight crowns each tall window.', 'หน้าต่างทรงสูงทุกบานมีช่องแสงโค้งอยู่ด้านบน'],
+      ['Visitors arrive under a white arch.', 'แขกเดินเข้าบ้านผ่านซุ้มโค้งสีขาว'],
+      [
+        'White mouldings and red tiles give it the manners of an older house.',
+        'คิ้วบัวสีขาวกับกระเบื้องสีแดงให้ความสง่าแบบบ้านเก่า',
       ],
     ],
     inside: [
@@ -181,6 +263,12 @@ export const STYLE_WORDS: Record<IdeaStyle, StyleWords> = {
         'Paned windows and a shaded porch look out over the land.',
         'หน้าต่างลูกฟักกับเฉลียงมีหลังคาเปิดรับวิวไร่สวน',
       ],
+      [
+        'Braced timber posts and boarded walls belong beside an orchard.',
+        'เสาไม้มีค้ำยันกับผนังตีเกล็ดเข้ากับบรรยากาศสวนผลไม้',
+      ],
+      ['The steep metal roof sheds a storm quickly.', 'หลังคาเมทัลชีททรงชันระบายน้ำฝนได้เร็ว'],
+      ['Tall, white-trimmed windows give it a country face.', 'หน้าต่างทรงสูงกรอบขาวให้หน้าตาแบบบ้านไร่'],
     ],
     inside: [
       'Sage green, white and honey-coloured wood make it homely.',

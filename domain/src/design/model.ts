@@ -110,6 +110,8 @@ const opening = z.object({
   sill: z.number().nonnegative(),
   head: z.number().positive(),
   hinge: z.enum(['start', 'end']).optional(),
+  /** An arch of fixed glass stands over it. */
+  fanlight: z.boolean().optional(),
 })
 
 /** The rectangle is the footprint on the plan, a table's chairs included. */
@@ -128,6 +130,8 @@ const roof = rect.extend({
   pitch: z.number().min(0).max(60),
   overhang: z.number().nonnegative(),
   covering: z.enum(ROOF_COVERINGS),
+  /** Each of its gables has a fixed window, where one fits. */
+  glazed: z.boolean().optional(),
 })
 
 const storey = z.object({

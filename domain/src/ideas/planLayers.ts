@@ -1,11 +1,13 @@
 import {
   drawStorey,
   growRect,
+  highGlassOf,
   isCoveredRoom,
   isIndoorRoom,
   type DesignFurniture,
+  type DesignModel,
   type DesignRoom,
-  type DesignStorey,
+  type HighGlass,
   type PlanLine,
   type PlanPoint,
   type PlanRect,
@@ -115,8 +117,20 @@ function arrowPath(points: PlanPoint[]): string {
   )
 }
 
+/** Dashes just outside the wall, as a plan shows whatever is overhead. */
+function overheadLines({ axis, x, y, length, side }: HighGlass): PlanLine[] {
+  const out = side === 'front' || side === 'right' ? 0.24 : -0.24
+  const dashes = Math.round(length / 0.3)
+  const at = (dash: number): PlanPoint => {
+    const along = (length * dash) / (dashes - 0.6)
+    return axis === 'x' ? [x + along, y + out] : [x + out, y + along]
+  }
+  return Array.from({ length: dashes }, (_, dash) => ({ from: at(dash), to: at(dash + 0.4) }))
+}
+
 /** From the floor up. */
-export function planLayers(storey: DesignStorey): PlanLayer[] {
+export function planLayers(model: DesignModel, level: number): PlanLayer[] {
+  const storey = model.storeys[level]
   const { walls, windows, sliders, doors, stairs } = drawStorey(storey)
   const glazing = linesPath([...windows, ...sliders])
   const swings = doors.map(
@@ -145,6 +159,11 @@ export function planLayers(storey: DesignStorey): PlanLayer[] {
     { path: glazing, stroke: PLAN_INKS.glass, strokeWidth: 0.14 },
     { path: linesPath(windows), stroke: PLAN_INKS.paper, strokeWidth: 0.05 },
     { path: linesPath(sliders), stroke: PLAN_INKS.paper, strokeWidth: 0.09 },
+    {
+      path: linesPath(highGlassOf(model, level).flatMap(overheadLines)),
+      stroke: PLAN_INKS.glass,
+      strokeWidth: 0.06,
+    },
     {
       path: linesPath(walls.filter(({ outer }) => !outer)),
       stroke: PLAN_INKS.wall,

@@ -1,9 +1,10 @@
 import {
-  designBounds,
   formatQuantity,
-  growRect,
+  highGlassKey,
   PLAN_INKS,
   planLayers,
+  planSheet,
+  roomLettering,
   type DesignModel,
   type DesignRoom,
 } from '@saoek/domain'
@@ -12,6 +13,7 @@ import { Pressable, ScrollView, StyleSheet, Text, View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 import { useWords } from '../i18n'
 import { fonts, radius } from '../theme'
+import { Text as ThemedText } from './Text'
 
 interface FloorPlanProps {
   model: DesignModel
@@ -24,10 +26,6 @@ interface FloorPlanProps {
   onRoomPress?: (room: DesignRoom) => void
 }
 
-// In points a metre. Below the least, a bathroom has no room for its name.
-const SCALE = { least: 22, most: 70 }
-const TALLEST = 520
-
 export const FloorPlan = memo(function FloorPlan({
   model,
   level,
@@ -38,13 +36,12 @@ export const FloorPlan = memo(function FloorPlan({
 }: FloorPlanProps): ReactNode {
   const words = useWords('ideas')
   const storey = model.storeys[level]
-  const layers = useMemo(() => planLayers(storey), [storey])
-  const sheet = growRect(designBounds(model), 0.4)
-  const scale = Math.max(
-    SCALE.least,
-    Math.min(width / sheet.width, TALLEST / sheet.depth, SCALE.most),
-  )
+  const layers = useMemo(() => planLayers(model, level), [model, level])
+  const { sheet, scale } = planSheet(model, level, width)
   const size = { width: sheet.width * scale, height: sheet.depth * scale }
+  const notes = [size.width > width + 1 && words.widePlan, highGlassKey(model, level, words)]
+    .filter(Boolean)
+    .join(' ')
 
   function labelOf(room: DesignRoom): ReactNode {
     const box = {
@@ -55,13 +52,13 @@ export const FloorPlan = memo(function FloorPlan({
     }
     const sides = `${formatQuantity(room.width)}×${formatQuantity(room.depth)}`
     const name = words.rooms[room.kind]
-    const upright = box.width < 44 && box.height > box.width
+    const { upright, showsSides } = roomLettering(box, name, sides)
     const lettering = room.kind !== 'stair' && room.kind !== 'steps' && (
       <View style={[styles.lettering, upright && styles.upright]}>
         <Text allowFontScaling={false} style={styles.name}>
           {name}
         </Text>
-        {Math.min(box.width, box.height) >= 30 && (
+        {showsSides && (
           <Text allowFontScaling={false} style={styles.sides}>
             {sides}
           </Text>
@@ -92,18 +89,30 @@ export const FloorPlan = memo(function FloorPlan({
   }
 
   return (
-    <ScrollView horizontal tabIndex={0} style={styles.paper} contentContainerStyle={styles.centred}>
-      <View style={[size, styles.clipped]}>
-        <View aria-hidden style={mirrored && styles.mirrored}>
-          <Svg {...size} viewBox={`${sheet.x} ${sheet.y} ${sheet.width} ${sheet.depth}`}>
-            {layers.map(({ path, fill = 'none', ...stroke }, index) => (
-              <Path key={index} d={path} fill={fill} strokeLinecap="square" {...stroke} />
-            ))}
-          </Svg>
+    <>
+      <ScrollView
+        horizontal
+        tabIndex={0}
+        style={styles.paper}
+        contentContainerStyle={styles.centred}
+      >
+        <View style={[size, styles.clipped]}>
+          <View aria-hidden style={mirrored && styles.mirrored}>
+            <Svg {...size} viewBox={`${sheet.x} ${sheet.y} ${sheet.width} ${sheet.depth}`}>
+              {layers.map(({ path, fill = 'none', ...stroke }, index) => (
+                <Path key={index} d={path} fill={fill} strokeLinecap="square" {...stroke} />
+              ))}
+            </Svg>
+          </View>
+          {storey.rooms.map(labelOf)}
         </View>
-        {storey.rooms.map(labelOf)}
-      </View>
-    </ScrollView>
+      </ScrollView>
+      {notes !== '' && (
+        <ThemedText variant="caption" color="faint">
+          {notes}
+        </ThemedText>
+      )}
+    </>
   )
 })
 

@@ -6,6 +6,7 @@ import {
   formatPrice,
   formatQuantity,
   hasDesign,
+  highGlassKey,
   ideaFactLines,
   planLayers,
   Tier,
@@ -23,6 +24,8 @@ const LABEL_AND_VALUE: Column[] = [{ colour: PDF_COLOURS.faint }, { bold: true, 
 const SMALL_PRINT = { size: 8.5, colour: PDF_COLOURS.faint }
 const PICTURE_GAP = 8
 const PLAN_HEIGHT = 640
+/** Enough to keep the table of facts on one page. */
+const FACTS_HEIGHT = 190
 
 async function drawPictures(
   pdf: PdfWriter,
@@ -52,13 +55,13 @@ function drawPlan(pdf: PdfWriter, idea: DesignedIdea, level: number, language: L
   const storey = idea.model.storeys[level]
   const bounds = designBounds(idea.model)
   const scale = Math.min(pdf.width / bounds.width, PLAN_HEIGHT / bounds.depth, 90)
-  pdf.makeRoom(bounds.depth * scale + 90)
+  pdf.makeRoom(bounds.depth * scale + 110)
   pdf.heading(words.storeys[level])
   const left = pdf.left + (pdf.width - bounds.width * scale) / 2 - bounds.x * scale
   const top = pdf.y + 12 - bounds.y * scale
   const { doc } = pdf
   doc.save().translate(left, top).scale(scale).lineCap('square')
-  for (const { path, fill, stroke, strokeWidth = 0 } of planLayers(storey)) {
+  for (const { path, fill, stroke, strokeWidth = 0 } of planLayers(idea.model, level)) {
     if (fill) doc.path(path).fill(fill)
     if (stroke) doc.lineWidth(strokeWidth).path(path).stroke(stroke)
   }
@@ -73,6 +76,8 @@ function drawPlan(pdf: PdfWriter, idea: DesignedIdea, level: number, language: L
   pdf.y += bounds.depth * scale + 24
   if (idea.category === 'house')
     pdf.paragraph(IDEA_WORDS[language].pdf.street, { ...SMALL_PRINT, align: 'center' })
+  const key = highGlassKey(idea.model, level, words)
+  if (key) pdf.paragraph(key, { ...SMALL_PRINT, align: 'center' })
 }
 
 export function writeIdeaPdf(idea: Idea, uploadsDir: string, language: Language): Promise<Buffer> {
@@ -84,6 +89,7 @@ export function writeIdeaPdf(idea: Idea, uploadsDir: string, language: Language)
     })
     await drawPictures(pdf, idea, uploadsDir)
     pdf.paragraph(idea.description)
+    pdf.makeRoom(FACTS_HEIGHT)
     pdf.heading(words.pdf.facts)
     for (const { label, value } of ideaFactLines(idea, language))
       pdf.row(LABEL_AND_VALUE, [label, value])

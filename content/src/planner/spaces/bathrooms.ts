@@ -6,10 +6,6 @@ export const BATHROOMS: SpaceLayout[] = [
     category: 'bathroom',
     styles: ['tropical', 'japanese', 'modern', 'lanna', 'contemporary'],
     name: ['garden bathroom', 'ห้องน้ำวิวสวน'],
-    pitch: [
-      'For a main bedroom that looks on to a walled garden. The bath stands at a full-height window, with a separate shower and two basins, so two people can get ready at once.',
-      'เหมาะกับห้องนอนใหญ่ที่ติดสวนมีรั้วมิดชิด วางอ่างอาบน้ำริมหน้าต่างบานสูง แยกส่วนฝักบัว และมีอ่างล้างหน้าคู่ให้ใช้พร้อมกันได้สองคน',
-    ],
     draw: (random) => {
       const width = between(random, 3.75, 4.5)
       return fittedRoom(
@@ -32,10 +28,6 @@ export const BATHROOMS: SpaceLayout[] = [
     category: 'bathroom',
     styles: ['minimal', 'loft', 'nordic', 'thai_contemporary', 'modern'],
     name: ['small shower room', 'ห้องน้ำขนาดเล็ก'],
-    pitch: [
-      'Fits the bathroom of a townhouse or a condominium. The shower takes the far end under the window, behind glass, so the floor by the basin and toilet stays dry.',
-      'ลงตัวกับห้องน้ำทาวน์เฮาส์หรือคอนโด ส่วนอาบน้ำอยู่ด้านในสุดใต้หน้าต่างและกั้นด้วยกระจก พื้นหน้าอ่างล้างหน้ากับโถสุขภัณฑ์จึงแห้งอยู่เสมอ',
-    ],
     draw: (random) => {
       const width = between(random, 1.75, 2.25)
       return fittedRoom(
@@ -57,10 +49,6 @@ export const BATHROOMS: SpaceLayout[] = [
     category: 'bathroom',
     styles: ['colonial', 'farmhouse', 'nordic', 'minimal'],
     name: ['family bathroom', 'ห้องน้ำครอบครัว'],
-    pitch: [
-      'Suits a home with small children. The bath lies under the window with floor to kneel on beside it, and the wide vanity holds everyone’s things.',
-      'เหมาะกับบ้านที่มีเด็กเล็ก อ่างอาบน้ำอยู่ใต้หน้าต่างและมีที่ว่างข้างอ่างให้นั่งอาบน้ำให้ลูก เคาน์เตอร์อ่างล้างหน้ากว้างพอเก็บของใช้ของทุกคน',
-    ],
     draw: (random) => {
       const width = between(random, 2.5, 3)
       return fittedRoom(
@@ -83,10 +71,6 @@ export const BATHROOMS: SpaceLayout[] = [
     category: 'bathroom',
     styles: ['contemporary', 'japanese', 'loft', 'colonial'],
     name: ['step-free bathroom', 'ห้องน้ำพื้นเรียบสำหรับผู้สูงอายุ'],
-    pitch: [
-      'Made for older parents. The door is 90 cm wide, the shower has no kerb, and all three fittings share one wall, which leaves the floor clear and keeps the pipes short.',
-      'ออกแบบเพื่อผู้สูงอายุ ประตูกว้าง 90 ซม. ส่วนอาบน้ำไม่มีขอบให้สะดุด สุขภัณฑ์ทั้งสามชิ้นเรียงบนผนังเดียว พื้นจึงโล่งและเดินท่อสั้น',
-    ],
     draw: (random) =>
       fittedRoom(
         'bathroom',

@@ -14,10 +14,6 @@ export const GARAGES: SpaceLayout[] = [
     category: 'garage',
     styles: ['modern', 'thai_contemporary', 'japanese', 'colonial'],
     name: ['double carport', 'โรงจอดรถสองคัน'],
-    pitch: [
-      'For a two-car household. No post stands between the cars, so both sets of doors open wide, and the open sides let the heat out.',
-      'เหมาะกับบ้านที่มีรถสองคัน ไม่มีเสาคั่นกลางจึงเปิดประตูรถได้สะดวกทั้งสองคัน ด้านข้างโปร่งช่วยระบายความร้อน',
-    ],
     draw: (random, style) =>
       outdoorModel(style, parking(between(random, 5.75, 6.5), between(random, 5.25, 6))),
   },
@@ -25,10 +21,6 @@ export const GARAGES: SpaceLayout[] = [
     category: 'garage',
     styles: ['nordic', 'loft', 'contemporary', 'farmhouse'],
     name: ['carport with a store', 'โรงจอดรถพร้อมห้องเก็บของ'],
-    pitch: [
-      'Suits a house that has run out of cupboards. A locked store shares the roof with two cars, and keeps tools, bicycles and the water pump out of the rain.',
-      'เหมาะกับบ้านที่ที่เก็บของไม่พอ มีห้องเก็บของล็อกได้อยู่ใต้หลังคาเดียวกับรถสองคัน เก็บเครื่องมือ จักรยาน และปั๊มน้ำให้พ้นฝน',
-    ],
     draw: (random, style) => {
       const [width, depth] = [between(random, 5.5, 6), between(random, 5.75, 6.25)]
       return outdoorModel(style, [
@@ -41,10 +33,6 @@ export const GARAGES: SpaceLayout[] = [
     category: 'garage',
     styles: ['tropical', 'lanna', 'modern'],
     name: ['carport with a sitting deck', 'โรงจอดรถพร้อมชานนั่งเล่น'],
-    pitch: [
-      'For one car and the neighbours who drop by. The same roof shades a deck beside it, a dry place to unload the shopping or to sit in the evening.',
-      'สำหรับรถหนึ่งคันและเพื่อนบ้านที่แวะมาหา หลังคาเดียวกันคลุมชานด้านข้าง ใช้ขนของลงจากรถโดยไม่เปียกฝนหรือนั่งรับลมตอนเย็น',
-    ],
     draw: (random, style) => {
       const [width, depth] = [between(random, 3.25, 3.75), between(random, 5.25, 5.75)]
       return outdoorModel(
@@ -62,10 +50,6 @@ export const GARAGES: SpaceLayout[] = [
     category: 'garage',
     styles: ['loft', 'farmhouse', 'tropical'],
     name: ['single carport', 'โรงจอดรถหนึ่งคัน'],
-    pitch: [
-      'Fits the strip beside a small house. It stands on its own posts, so it can settle without cracking the house, and has a store across the back.',
-      'ลงตัวกับที่ว่างข้างบ้านหลังเล็ก ตั้งบนเสาของตัวเอง เมื่อทรุดตัวจึงไม่ดึงผนังบ้านให้ร้าว และมีห้องเก็บของอยู่ด้านหลัง',
-    ],
     draw: (random, style) => {
       const width = between(random, 3.5, 4)
       return outdoorModel(style, [

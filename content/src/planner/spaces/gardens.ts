@@ -18,10 +18,6 @@ export const GARDENS: SpaceLayout[] = [
     category: 'garden',
     styles: ['lanna', 'thai_contemporary', 'japanese', 'tropical'],
     name: ['sala and lily pond', 'สวนศาลาริมบ่อบัว'],
-    pitch: [
-      'For those who want to sit outside at midday. The sala gives shade and keeps off the rain, and looks over a lily pond with a lawn beside it.',
-      'เหมาะกับคนที่อยากนั่งนอกบ้านได้แม้ตอนเที่ยง ศาลาให้ร่มเงาและกันฝน มองออกไปเห็นบ่อบัวกับสนามหญ้าด้านข้าง',
-    ],
     draw: (random, style) => {
       const [width, depth] = [between(random, 9.5, 11), between(random, 8.5, 9.5)]
       return outdoorModel(
@@ -46,10 +42,6 @@ export const GARDENS: SpaceLayout[] = [
     category: 'garden',
     styles: ['modern', 'tropical', 'contemporary', 'colonial'],
     name: ['pool garden', 'สวนพร้อมสระว่ายน้ำ'],
-    pitch: [
-      'Turns a back yard into a place for the weekend. The pool runs along a sun deck with two loungers, and parents can watch it from the shade of the pavilion.',
-      'เปลี่ยนหลังบ้านให้เป็นที่พักผ่อนวันหยุด สระว่ายน้ำขนานกับชานไม้พร้อมเตียงอาบแดดสองตัว ผู้ใหญ่นั่งดูเด็กเล่นน้ำได้จากร่มศาลา',
-    ],
     draw: (random, style) => {
       const [width, pool] = [between(random, 9.5, 11), between(random, 3, 3.75)]
       return outdoorModel(
@@ -75,10 +67,6 @@ export const GARDENS: SpaceLayout[] = [
     category: 'garden',
     styles: ['farmhouse', 'nordic', 'contemporary', 'colonial'],
     name: ['family lawn and patio', 'สวนสนามหญ้าพร้อมลานทานข้าว'],
-    pitch: [
-      'Suits children and dogs. One open lawn is edged with flowering beds, and a paved corner holds a table for six beside a tree.',
-      'เหมาะกับบ้านที่มีเด็กและสัตว์เลี้ยง สนามหญ้าโล่งผืนเดียวล้อมด้วยแปลงไม้ดอก มีลานปูพื้นวางโต๊ะหกที่นั่งข้างต้นไม้',
-    ],
     draw: (random, style) => {
       const [width, depth] = [between(random, 9, 10.5), between(random, 7, 8.5)]
       return outdoorModel(
@@ -102,10 +90,6 @@ export const GARDENS: SpaceLayout[] = [
     category: 'garden',
     styles: ['japanese', 'minimal', 'loft', 'modern'],
     name: ['gravel courtyard', 'สวนหินดูแลง่าย'],
-    pitch: [
-      'For busy people with a small yard. There is no grass to mow: one tree stands in gravel among rocks, with a deck to sit on and rain that drains straight away.',
-      'เหมาะกับคนมีเวลาน้อยและพื้นที่จำกัด ไม่มีหญ้าให้ตัด มีต้นไม้เด่นหนึ่งต้นกลางลานกรวดและก้อนหิน พร้อมชานไม้สำหรับนั่งพัก น้ำฝนซึมลงดินได้ทันที',
-    ],
     draw: (random, style) => {
       const [width, depth] = [between(random, 8, 9), between(random, 5.5, 6.5)]
       return outdoorModel(

@@ -6,10 +6,6 @@ export const KITCHENS: SpaceLayout[] = [
     category: 'other',
     styles: ['modern', 'farmhouse', 'contemporary', 'loft'],
     name: ['island kitchen', 'ห้องครัวพร้อมไอส์แลนด์'],
-    pitch: [
-      'For people who cook together. Sink, hob and fridge make an L, and the island gives a second cook a worktop and everyone else a place for breakfast.',
-      'เหมาะกับบ้านที่ชอบทำอาหารด้วยกัน อ่างล้างจาน เตา และตู้เย็นเรียงเป็นรูปตัวแอล ส่วนไอส์แลนด์ใช้เตรียมอาหารและนั่งทานมื้อเช้าได้',
-    ],
     draw: (random) => {
       const width = between(random, 4.25, 5)
       return fittedRoom(
@@ -32,10 +28,6 @@ export const KITCHENS: SpaceLayout[] = [
     category: 'other',
     styles: ['nordic', 'japanese', 'minimal', 'colonial'],
     name: ['eat-in kitchen', 'ห้องครัวพร้อมโต๊ะอาหาร'],
-    pitch: [
-      'Suits a small house with no dining room. The units keep to two walls, which leaves the middle for a table where four can eat beside the cook.',
-      'เหมาะกับบ้านหลังเล็กที่ไม่มีห้องอาหารแยก ชุดครัวชิดผนังสองด้าน เหลือพื้นที่กลางห้องวางโต๊ะสี่ที่นั่งให้ทานข้าวใกล้คนทำ',
-    ],
     draw: (random) => {
       const width = between(random, 3.75, 4.5)
       return fittedRoom(
@@ -59,10 +51,6 @@ export const KITCHENS: SpaceLayout[] = [
     category: 'other',
     styles: ['thai_contemporary', 'tropical', 'loft', 'lanna'],
     name: ['Thai kitchen', 'ครัวไทยหลังบ้าน'],
-    pitch: [
-      'For a household that stir-fries every day. Masonry counters take the pounding of a mortar, two wide windows carry the smoke away, and a door keeps it from the house.',
-      'เหมาะกับบ้านที่ผัดแกงทุกวัน เคาน์เตอร์ปูนรับแรงตำครกได้ หน้าต่างกว้างสองด้านช่วยระบายควัน และมีประตูกั้นกลิ่นไม่ให้เข้าตัวบ้าน',
-    ],
     draw: (random) => {
       const width = between(random, 3, 3.75)
       return fittedRoom(

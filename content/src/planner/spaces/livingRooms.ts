@@ -6,10 +6,6 @@ export const LIVING_ROOMS: SpaceLayout[] = [
     category: 'other',
     styles: ['tropical', 'japanese', 'modern', 'thai_contemporary'],
     name: ['garden living room', 'ห้องนั่งเล่นเปิดรับสวน'],
-    pitch: [
-      'For a family that spends its evenings together. The sofa faces the television across the room, not the glare, and wide sliding doors open the far wall to the garden.',
-      'เหมาะกับครอบครัวที่ใช้เวลาช่วงเย็นด้วยกัน โซฟาหันเข้าหาทีวีโดยไม่ย้อนแสง และมีประตูบานเลื่อนกว้างเปิดออกสู่สวน',
-    ],
     draw: (random) =>
       fittedRoom(
         'living',
@@ -31,10 +27,6 @@ export const LIVING_ROOMS: SpaceLayout[] = [
     category: 'other',
     styles: ['minimal', 'nordic', 'colonial', 'lanna'],
     name: ['reading lounge', 'ห้องนั่งเล่นมุมอ่านหนังสือ'],
-    pitch: [
-      'Suits readers and people who like to talk. The seats gather round one table with no screen to face, and daylight comes from the side, over the shoulder.',
-      'เหมาะกับคนรักการอ่านและชอบนั่งคุย ที่นั่งล้อมโต๊ะกลางโดยไม่มีจอทีวี แสงธรรมชาติเข้าทางด้านข้างจึงอ่านได้สบายตา',
-    ],
     draw: (random) =>
       fittedRoom(
         'living',
@@ -56,10 +48,6 @@ export const LIVING_ROOMS: SpaceLayout[] = [
     category: 'other',
     styles: ['contemporary', 'loft', 'farmhouse', 'nordic'],
     name: ['living and dining room', 'ห้องนั่งเล่นรวมมุมทานอาหาร'],
-    pitch: [
-      'Makes the most of a townhouse’s long ground floor. The table for six takes the light by the garden doors, and the sofa keeps to one wall, so the way through stays clear.',
-      'ใช้ชั้นล่างทรงยาวของทาวน์เฮาส์ได้คุ้ม โต๊ะอาหารหกที่นั่งรับแสงริมประตูสวน ส่วนโซฟาชิดผนังด้านเดียว ทางเดินจึงโล่งตลอดแนว',
-    ],
     draw: (random) =>
       fittedRoom(
         'living',

@@ -22,8 +22,6 @@ export interface SpaceLayout {
   /** One idea is made in each. */
   styles: IdeaStyle[]
   name: Phrase
-  /** Whom it suits and why. */
-  pitch: Phrase
   draw(random: Random, style: IdeaStyle): DesignModel
 }
 

@@ -1,4 +1,5 @@
 // The triangular end of a roof, drawn from X = 0 to its span, facing +Z.
+import { gablePane } from '@saoek/domain'
 import { material } from '../../kit/material'
 import { STOCK } from '../../kit/palette'
 import { add, mix, TAU, type Vector } from '../../kit/vector'
@@ -12,7 +13,7 @@ export interface GableEnd {
   setback: number
   /** The height of the wall's top, below the eaves if negative. */
   foot: number
-  sunburst: boolean
+  infill: 'sunburst' | 'glass' | 'vent'
   isLit: boolean
 }
 
@@ -46,27 +47,24 @@ function sunburstBoards({ mesh }: Roofer, { run, gradient, setback }: GableEnd):
 }
 
 function gableWindow({ mesh, facade }: Roofer, { run, gradient, setback, isLit }: GableEnd): void {
-  const half = Math.min(1.5, run - 0.9)
+  const pane = gablePane(run, gradient)
+  if (!pane) return
+  const { halfWidth: half, sill, headAt } = pane
   const z = 0.02 - setback
-  const under = (offset: number): Vector => [
-    run + offset,
-    (run - Math.abs(offset)) * gradient - 0.65,
-    z,
-  ]
+  const under = (offset: number): Vector => [run + offset, headAt(offset), z]
   const outline: Vector[] = [
-    [run - half, 0.05, z],
-    [run + half, 0.05, z],
+    [run - half, sill, z],
+    [run + half, sill, z],
     under(half),
     under(0),
     under(-half),
   ]
-  if (under(half)[1] < 0.1 || half < 0.5) return
   mesh.face(isLit ? LIT_GLASS : DARK_GLASS, outline)
   outline.forEach((corner, i) =>
     mesh.beam(facade.frame, corner, outline[(i + 1) % outline.length], 0.07, 0.07),
   )
   for (const offset of [-half / 3, half / 3])
-    mesh.beam(facade.frame, [run + offset, 0.05, z], under(offset), 0.05, 0.05)
+    mesh.beam(facade.frame, [run + offset, sill, z], under(offset), 0.05, 0.05)
 }
 
 function vent({ mesh, facade }: Roofer, { run, gradient, setback }: GableEnd): void {
@@ -77,6 +75,8 @@ function vent({ mesh, facade }: Roofer, { run, gradient, setback }: GableEnd): v
   for (let y = 0.07; y < 0.55; y += 0.11)
     mesh.box(facade.trim, add(corner, [0, y, 0]), [0.6, 0.06, 0.035])
 }
+
+const INFILLS = { sunburst: sunburstBoards, glass: gableWindow, vent }
 
 export function drawGableEnd(roofer: Roofer, end: GableEnd): void {
   const { mesh, facade } = roofer
@@ -102,7 +102,5 @@ export function drawGableEnd(roofer: Roofer, end: GableEnd): void {
     )
     if (facade.details.includes('kalae')) kalae(roofer, [run, rise, z], hand, gradient)
   }
-  if (end.sunburst) sunburstBoards(roofer, end)
-  else if (facade.details.includes('glazedGable')) gableWindow(roofer, end)
-  else vent(roofer, end)
+  INFILLS[end.infill](roofer, end)
 }

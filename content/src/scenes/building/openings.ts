@@ -1,5 +1,5 @@
 // Doors and windows, drawn from X = 0 to their width, with the open air toward +Z.
-import type { DesignOpening, DesignWall } from '@saoek/domain'
+import { FANLIGHT_RISE_M, type DesignOpening, type DesignWall } from '@saoek/domain'
 import { times } from '../../kit/lists'
 import { material } from '../../kit/material'
 import { STOCK } from '../../kit/palette'
@@ -79,7 +79,7 @@ function fanlight({ scene, look }: Site, { width, head }: DesignOpening): void {
   const hub: Vector = [width / 2, head + 0.1, SKIN_M + 0.015]
   const rim = times(13, (i): Vector => [
     hub[0] + (width / 2 + 0.04) * Math.cos((i * TAU) / 24),
-    hub[1] + 0.4 * Math.sin((i * TAU) / 24),
+    hub[1] + FANLIGHT_RISE_M * Math.sin((i * TAU) / 24),
     hub[2],
   ])
   scene.face(FANLIGHT, rim)
@@ -107,7 +107,7 @@ function outerTrim(site: Site, opening: DesignOpening): void {
     border(scene, trim, [-0.1, sill - 0.1, SKIN_M], [width + 0.2, head - sill + 0.2, 0.05], 0.1)
     if (sill) scene.box(trim, [-0.15, sill - 0.06, 0.03], [width + 0.3, 0.065, 0.2])
   }
-  if (hasDetail(site, 'fanlights') && isLarge) fanlight(site, opening)
+  if (opening.fanlight) fanlight(site, opening)
   if (kind !== 'window') return
   if (hasDetail(site, 'shutters') && isLarge) shutters(site, opening)
   if (hasDetail(site, 'hoods'))

@@ -151,9 +151,9 @@ function drawRoof(site: Site, roof: DesignRoof): void {
       gradient,
       setback: overhang - SKIN_M - 0.01,
       foot: FLOOR_SLAB_M - 0.02 - lift,
-      sunburst: false,
+      infill: roof.glazed ? 'glass' : 'vent',
       isLit,
-    }
+    } as const
     return at(lift, () => drawGable(roofer, eaves, ridge, end))
   }
   const skirt = overhang + 0.3
@@ -164,7 +164,7 @@ function drawRoof(site: Site, roof: DesignRoof): void {
       gradient,
       setback: 0.36,
       foot: -0.25,
-      sunburst: true,
+      infill: 'sunburst',
       isLit,
     }),
   )

@@ -122,7 +122,7 @@ function outerDressing(site: Site, wall: DesignWall, level: number, end: number)
   )
   if (
     end > wall.length &&
-    (hasDetail(site, 'lapped') || hasDetail(site, 'fanlights') || hasDetail(site, 'lattice'))
+    (hasDetail(site, 'lapped') || hasDetail(site, 'pilasters') || hasDetail(site, 'lattice'))
   ) {
     scene.box(look.facade.trim, [end - 0.14, 0, SKIN_M - 0.14], [0.175, top, 0.175])
   }

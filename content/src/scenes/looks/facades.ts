@@ -7,7 +7,7 @@ export type Detail =
   | 'lapped'
   | 'shutters'
   | 'surrounds'
-  | 'fanlights'
+  | 'pilasters'
   | 'arches'
   | 'piers'
   | 'brackets'
@@ -16,7 +16,6 @@ export type Detail =
   | 'hoods'
   | 'portal'
   | 'kalae'
-  | 'glazedGable'
 
 /** How a style dresses the outside of a building. */
 export interface Facade {
@@ -147,7 +146,6 @@ export const FACADES: Record<IdeaStyle, Facade[]> = {
       postWidth: 0.23,
       gable: boards('#c79f70'),
       pane: [1.05, 3],
-      details: ['glazedGable'],
     },
     [paint('#565a5f'), boards('#c79f70'), '#34373b'],
     [white, boards('#c79f70'), '#34373b'],
@@ -193,7 +191,7 @@ export const FACADES: Record<IdeaStyle, Facade[]> = {
       soffit: white,
       pane: [0.5, 0.55],
       rail: 'timber',
-      details: ['shutters', 'surrounds', 'fanlights', 'arches'],
+      details: ['shutters', 'surrounds', 'pilasters', 'arches'],
     },
     [paint('#e8d08f'), paint('#ecd9a6'), '#a65b3c', material('#4f7565')],
     [paint('#bcd2c4'), paint('#cfdfd3'), '#9a5038', material('#f0ede4')],

@@ -83,6 +83,10 @@ export const en = {
     `Costed on ${m2} m² at renovation rates, with outdoor area counted by half. Furniture is left out.`,
   plotBasis: (setback: number): string =>
     `A guide. It assumes a road 6 m wide, ${setback} m clear on every side and 30% of the land unroofed. Zoning and estate rules may ask for more.`,
+  widePlan: 'Slide the plan sideways to see the rest.',
+  highGlass: { fanlight: 'fanlights', gable_window: 'gable windows' },
+  highGlassKey: (kind: string, m2: string): string =>
+    `Blue dashes mark ${kind} overhead: ${m2} m² of fixed glass, made to order and not in the materials list.`,
   concept:
     'A computer-generated concept, and no permit drawing. An architect or engineer must draw it up before you build.',
 }

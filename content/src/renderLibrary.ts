@@ -1,4 +1,5 @@
 // Usage: npm run render -- [--only REGEX] [--scale 0.4] [--out FOLDER] [--threads N] [--share 1/2]
+//                         [--most-kb N]
 // Renders every picture whose scene has changed, covers first. It can be stopped and run again.
 import { appendFileSync, existsSync, mkdirSync } from 'node:fs'
 import { availableParallelism } from 'node:os'
@@ -22,6 +23,7 @@ const { values: options } = parseArgs({
     scale: { type: 'string', default: '1' },
     out: { type: 'string', default: LIBRARY_FOLDER },
     threads: { type: 'string', default: String(availableParallelism()) },
+    'most-kb': { type: 'string', default: 'Infinity' },
     share: { type: 'string', default: '1/1' },
   },
 })
@@ -49,7 +51,8 @@ try {
     const scene = describeShot(idea, view, Number(options.scale))
     const hash = hashScene(scene)
     if (rendered.get(file)?.scene !== hash || !existsSync(path)) {
-      await savePicture(options.out, file, hash, await photograph(tracer, scene, MAX_BYTES[view]))
+      const maxBytes = Math.min(MAX_BYTES[view], Number(options['most-kb']) * 1000)
+      await savePicture(options.out, file, hash, await photograph(tracer, scene, maxBytes))
     }
     progress.increment({ file })
   }

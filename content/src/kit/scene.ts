@@ -27,6 +27,13 @@ export interface Camera {
   aperture?: number
 }
 
+export interface Placement {
+  mesh: Mesh
+  /** Four columns: the X, Y and Z axes, then the position. */
+  transform: number[]
+  tint: Vector
+}
+
 type LampOptions = Partial<Pick<LampData, 'color' | 'radius' | 'direction' | 'cone'>>
 
 const WARM_LIGHT: Vector = [1, 0.64, 0.34]
@@ -50,8 +57,8 @@ export class Scene extends Mesh {
   bounces = 4
   samples = 8
   size: Pair = [1200, 900]
+  readonly placed: Placement[] = []
   private readonly lamps: LampData[] = []
-  private readonly placed: { mesh: Mesh; transform: number[]; tint: Vector }[] = []
 
   constructor(
     public sky: Sky,

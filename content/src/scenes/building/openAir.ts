@@ -80,10 +80,14 @@ const baysOf = ({ room, length }: RoomEdge): number =>
         : 1
       : Math.ceil(length / (room.kind === 'balcony' && length < 7 ? 7 : 4.6))
 
+/** An edge that has a flight of steps down to the land. */
+export const isEntryEdge = ({ room, side }: RoomEdge): boolean =>
+  room.kind === 'porch' && side === 'front'
+
 function drawOpenEdge(site: Site, edge: RoomEdge, level: number, top: number): void {
   const { scene, model, look } = site
   const { room, length, side } = edge
-  const isEntry = room.kind === 'porch' && side === 'front'
+  const isEntry = isEntryEdge(edge)
   const gapStart = (length - STEPS_WIDTH_M) / 2
   if (isEntry) drawSteps(site, gapStart, STEPS_WIDTH_M)
   if (room.kind !== 'carport') {
@@ -160,16 +164,23 @@ function drawCeiling({ scene, look }: Site, room: DesignRoom, top: number, isFla
   }
 }
 
+/** The sides of a covered room that get posts and rails. The steps do not divide a porch's front. */
+export function openEdgesOf(room: DesignRoom, rooms: DesignRoom[]): RoomEdge[] {
+  const neighbours = rooms.filter(({ kind }) => kind !== 'steps')
+  return roomEdges(room, neighbours).filter(
+    ({ beyond }) =>
+      !beyond || isGardenRoom(beyond) || (beyond.kind === 'carport' && room.kind !== 'carport'),
+  )
+}
+
 export function drawOpenAir(site: Site, level: number): void {
   const { rooms } = site.model.storeys[level]
-  const isOpen = ({ room, beyond }: RoomEdge): boolean =>
-    !beyond || isGardenRoom(beyond) || (beyond.kind === 'carport' && room.kind !== 'carport')
   const allEdges: RoomEdge[] = []
   for (const room of rooms.filter(isCoveredRoom)) {
     const top = headroomAt(site, level, room.x + room.width / 2, room.y + room.depth - 0.05)
     if (site.seenFrom === 'outside')
       drawCeiling(site, room, top, top >= site.model.storeyHeight - FLOOR_SLAB_M - 0.01)
-    const edges = roomEdges(room, rooms).filter(isOpen)
+    const edges = openEdgesOf(room, rooms)
     for (const edge of edges) alongRun(site.scene, edge, () => drawOpenEdge(site, edge, level, top))
     allEdges.push(...edges)
   }

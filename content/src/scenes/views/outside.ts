@@ -7,7 +7,7 @@ import {
 } from '@saoek/domain'
 import { terminalia } from '../../kit/plants/trees'
 import { seeded, type Random } from '../../kit/random'
-import { Scene } from '../../kit/scene'
+import { Scene, type Camera } from '../../kit/scene'
 import { DAY, DUSK, GOLDEN, type Sky } from '../../kit/skies'
 import { add, compass, type Vector } from '../../kit/vector'
 import { clamp } from '../../tracer/math'
@@ -17,8 +17,9 @@ import { layFrontGarden, WIDE_HOUSE_M } from '../land/frontGarden'
 import { Grounds } from '../land/grounds'
 import { fence } from '../land/street'
 import { drawZone } from '../land/zones'
-import { lookOf } from '../looks/look'
+import { lookOf, type Look } from '../looks/look'
 import { frame } from './framing'
+import { angleShowingDoor, frontDoorInSight } from './frontDoor'
 
 const MORNING: Sky = { ...DAY, sunDir: [0.62, 0.52, 0.62], exposure: 1.02 }
 const AFTERNOON: Sky = {
@@ -47,42 +48,62 @@ function openSide(model: DesignModel): number {
   return lean > 0 ? -1 : 1
 }
 
-/** The sun stands about 65° round from the camera, which models the walls best. */
-function skyFor(random: Random, { roofs }: DesignModel, angle: number, isDusk: boolean): Sky {
+/** The sky for a camera at any angle. A sun about 65° round from it models the walls best. */
+function skyFor(random: Random, { roofs }: DesignModel, isDusk: boolean): (angle: number) => Sky {
   // A low sun reaches under deep eaves.
   const afternoons = roofs.some(({ overhang }) => overhang > 1) ? 0.7 : 0.25
   const sky = isDusk ? { ...DUSK, exposure: 1.3 } : random() < afternoons ? AFTERNOON : MORNING
-  const hand = Math.sign(angle)
-  return {
+  const [sunTurn, cover, drift] = [random(0.9, 1.15), sky.cover * random(0.5, 1), random()]
+  return (angle) => ({
     ...sky,
-    sunDir: compass(angle - hand * random(0.9, 1.15), Math.asin(sky.sunDir[1])),
-    glowDir: compass(angle - hand * 2.2),
-    cover: sky.cover * random(0.5, 1),
-    drift: random(),
+    sunDir: compass(angle - Math.sign(angle) * sunTurn, Math.asin(sky.sunDir[1])),
+    glowDir: compass(angle - Math.sign(angle) * 2.2),
+    cover,
+    drift,
     haze: isDusk ? 0.0008 : 0.0014,
-  }
+  })
 }
 
-/** A house or a carport from the street by day, or from the other side at dusk. */
-export function buildingScene(idea: LibraryIdea, isDusk: boolean): Scene {
+function cameraAt(
+  outline: Vector[],
+  { model, category }: LibraryIdea,
+  angle: number,
+  isDusk: boolean,
+): Camera {
+  const { width } = designBounds(model)
+  // A long, low house shows its roofs and garden better from a little higher.
+  const eyeHeight = clamp(width * 0.3 - 1.8, 1.8, isDusk || model.roofs[0].pitch === 0 ? 2.4 : 4)
+  const across = width > WIDE_HOUSE_M ? 0.96 : category === 'house' ? 0.87 : 0.76
+  return frame(outline, { angle, rise: 0, fov: 50, fill: [across, 0.7], eyeHeight })
+}
+
+/** A house or a carport under its sky, with the camera placed, before there is any land. */
+export function framedBuilding(
+  idea: LibraryIdea,
+  isDusk: boolean,
+): { scene: Scene; look: Look; angle: number } {
   const { model } = idea
   const isHouse = idea.category === 'house'
   const look = isHouse ? lookOf(idea) : { ...lookOf(idea), setting: 'grove' as const }
   const random = seeded(look.seed + Number(isDusk))
-  const angle = openSide(model) * (isDusk ? -random(0.2, 0.34) : random(0.3, 0.5))
-  const scene = new Scene(skyFor(random, model, angle, isDusk))
+  const preferred = openSide(model) * (isDusk ? -random(0.2, 0.34) : random(0.3, 0.5))
+  const skyAt = skyFor(random, model, isDusk)
+  const scene = new Scene(skyAt(preferred))
   drawBuilding({ scene, model, look, seenFrom: 'outside' })
-  const { width, depth } = designBounds(model)
-  // A long, low house shows its roofs and garden better from a little higher.
-  const eyeHeight = clamp(width * 0.3 - 1.8, 1.8, isDusk || model.roofs[0].pitch === 0 ? 2.4 : 4)
-  scene.camera = frame(scene.outline(), {
-    angle,
-    rise: 0,
-    fov: 50,
-    fill: [width > WIDE_HOUSE_M ? 0.96 : isHouse ? 0.87 : 0.76, 0.7],
-    eyeHeight,
-  })
+  const outline = scene.outline()
+  const doorInSight = (angle: number): number =>
+    frontDoorInSight(scene, model, cameraAt(outline, idea, angle, isDusk).eye)
+  const angle = isDusk ? preferred : angleShowingDoor(preferred, doorInSight)
+  scene.sky = skyAt(angle)
+  scene.camera = cameraAt(outline, idea, angle, isDusk)
+  return { scene, look, angle }
+}
 
+/** A house or a carport from the street by day, or from another angle at dusk. */
+export function buildingScene(idea: LibraryIdea, isDusk: boolean): Scene {
+  const { model } = idea
+  const { scene, look, angle } = framedBuilding(idea, isDusk)
+  const { width, depth } = designBounds(model)
   const grounds = new Grounds(scene, seeded(look.seed))
   for (const zone of model.storeys[0].rooms)
     if (zone.kind === 'planting') drawZone(grounds, zone, look)
@@ -111,7 +132,7 @@ export function gardenScene(idea: LibraryIdea, isDusk: boolean): Scene {
   const look = lookOf(idea)
   const plot = designBounds(model)
   const angle = isDusk ? -0.16 : 0.24
-  const scene = new Scene(skyFor(seeded(look.seed), model, angle, isDusk))
+  const scene = new Scene(skyFor(seeded(look.seed), model, isDusk)(angle))
   const target: Vector = [
     plot.width * 0.45,
     1.1 + Math.max(0, ...model.roofs.map(({ pitch }) => 0.4 + pitch / 70)),

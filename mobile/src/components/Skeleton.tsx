@@ -77,10 +77,9 @@ export function RowsSkeleton({
 }
 
 /** Cards of a heading over lines, as most details and forms are. */
-export function DetailSkeleton({ pictureRatio }: { pictureRatio?: number }): ReactNode {
+export function DetailSkeleton(): ReactNode {
   return (
     <Skeleton>
-      {!!pictureRatio && <Bone aspectRatio={pictureRatio} />}
       {[3, 5].map((lines) => (
         <Card key={lines}>
           <Bone width="45%" height={20} />

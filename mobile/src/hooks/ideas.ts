@@ -34,14 +34,17 @@ export const ideaKeys = {
   one: (part: string, of?: unknown): unknown[] => ['ideas', part, of],
 }
 
+export function isNarrowed(filters: IdeaFilters): boolean {
+  return Object.values(filters).some(Boolean)
+}
+
 export function useIdeas(filters: IdeaFilters): Pages<IdeaSummary> {
-  const narrowed = Object.values(filters).some(Boolean)
   return usePages(
     ideaKeys.list('found', filters),
     (cursor, signal) => call(listIdeas, { query: { ...filters, cursor }, signal }),
     {
       keepPrevious: true,
-      meta: narrowed ? undefined : { stored: 'first' },
+      meta: isNarrowed(filters) ? undefined : { stored: 'first' },
     },
   )
 }

@@ -9,6 +9,7 @@ import { QuantityStepper } from '../../components/QuantityStepper'
 import { RoundButton } from '../../components/RoundButton'
 import { Tap } from '../../components/Tap'
 import { Text } from '../../components/Text'
+import { useLargeText } from '../../components/useRoom'
 import { useLanguage, useWords } from '../../i18n'
 import { editCartLines } from '../../lib/cartSync'
 import { useStack } from '../../navigation/hooks'
@@ -23,6 +24,7 @@ export const CartLineCard = memo(function CartLineCard({ line }: { line: CartLin
   const { removeNamed } = useWords('common')
   const language = useLanguage()
   const stack = useStack()
+  const nameLines = useLargeText() ? undefined : 2
   const { productId, name, qty, active, savedForLater } = line
   const remove = (): void => editWithUndo([line], (it) => ({ ...it, qty: 0 }), words.removed)
   const shelve = (): void =>
@@ -32,7 +34,7 @@ export const CartLineCard = memo(function CartLineCard({ line }: { line: CartLin
       <Tap onPress={() => stack.push('Product', { id: productId })} style={styles.product}>
         <Photo picture={line.picture} width={PHOTO} style={styles.photo} />
         <Column gap="xs" grow>
-          <Text strong numberOfLines={2}>
+          <Text strong numberOfLines={nameLines}>
             {name}
           </Text>
           <Row between wrap>

@@ -4,7 +4,7 @@ import { Column } from '../../components/Layout'
 import { ListPage } from '../../components/ListPage'
 import { Notice } from '../../components/Notice'
 import { RoundButton } from '../../components/RoundButton'
-import { useIdeas } from '../../hooks/ideas'
+import { isNarrowed, useIdeas } from '../../hooks/ideas'
 import { useWords } from '../../i18n'
 import { useStack } from '../../navigation/hooks'
 import { resetIdeaSearch, useAppliedLand, useIdeaSearch } from '../../store/ideaSearch'
@@ -45,12 +45,16 @@ const Library = memo(function Library({ filters }: { filters: IdeaFilters }): Re
       resetKey={JSON.stringify(filters)}
       renderItem={drawCard}
       empty={
-        <Notice
-          icon="search-outline"
-          title={words.noMatch}
-          body={words.noMatchBody}
-          action={{ label: words.reset, onPress: resetIdeaSearch }}
-        />
+        isNarrowed(filters) ? (
+          <Notice
+            icon="search-outline"
+            title={words.noMatch}
+            body={words.noMatchBody}
+            action={{ label: words.reset, onPress: resetIdeaSearch }}
+          />
+        ) : (
+          <Notice icon="bulb-outline" title={words.noneTitle} body={words.noneBody} />
+        )
       }
     />
   )

@@ -182,3 +182,14 @@ test('the filter sheet resets its own filters alone, and closes when pulled down
   await swipe(page, [200, y], [200, y + 200])
   await expect(page.getByRole('dialog')).toBeHidden()
 })
+
+test('one retry brings back all that failed on Home', async ({ signIn, openAs }) => {
+  const page = await openAs(await signIn(), '/me')
+  await page.route('**/api/{ideas,notifications}*', (route) => route.fulfill({ status: 500 }))
+  await choose(page, 'tab', 'Home')
+  await expect(button(page, 'Try again')).toBeVisible()
+  await expect(heading(page, 'Houses to start from')).toBeHidden()
+  await page.unrouteAll()
+  await button(page, 'Try again').click()
+  await expect(cards(page).first()).toBeVisible()
+})

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 import { isRefusal, messageOf } from '../api/failure'
 import { useWords } from '../i18n'
 import { useOnline } from '../lib/connection'
+import { queryClient } from '../lib/queryClient'
 import { Banner } from './Banner'
 import { Notice } from './Notice'
 import { DetailSkeleton } from './Skeleton'
@@ -17,6 +18,15 @@ interface FetchedProps<T> {
   children: (data: T) => ReactNode
 }
 
+/** A rail or a row of tiles that failed beside the query has no button of its own. */
+function retryWith(query: Fetchable<unknown>): void {
+  void query.refetch()
+  void queryClient.refetchQueries(
+    { type: 'active', predicate: ({ state }) => state.status === 'error' },
+    { cancelRefetch: false },
+  )
+}
+
 /** Draws a query's loading, error and offline states, and keeps its data when a refresh fails. */
 export function Fetched<T>({
   query,
@@ -26,7 +36,7 @@ export function Fetched<T>({
   const words = useWords('common')
   const online = useOnline()
   const { data, error } = query
-  const retry = { label: words.retry, onPress: () => void query.refetch() }
+  const retry = { label: words.retry, onPress: () => retryWith(query) }
 
   if (isRefusal(error) && error.status === 404)
     return (

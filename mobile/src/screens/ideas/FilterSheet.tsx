@@ -39,26 +39,27 @@ export function FilterSheet({ onClose }: { onClose: () => void }): ReactNode {
       {COUNTED_FILTERS.map((name) => (
         <CountFilter key={name} name={name} found={facets?.[name]} />
       ))}
-      <TypedFilters key={resets} />
-      <Labelled label={words.filters.features}>
-        <ChipCloud>
-          {DESIGN_FEATURES.map((feature) => (
-            <Chip
-              key={feature}
-              label={words.features[feature]}
-              count={facets?.features[feature]}
-              chosen={features.includes(feature)}
-              onPress={() =>
-                narrowIdeas({
-                  features: DESIGN_FEATURES.filter(
-                    (one) => features.includes(one) !== (one === feature),
-                  ),
-                })
-              }
-            />
-          ))}
-        </ChipCloud>
-      </Labelled>
+      <TypedFilters key={resets}>
+        <Labelled label={words.filters.features}>
+          <ChipCloud>
+            {DESIGN_FEATURES.map((feature) => (
+              <Chip
+                key={feature}
+                label={words.features[feature]}
+                count={facets?.features[feature]}
+                chosen={features.includes(feature)}
+                onPress={() =>
+                  narrowIdeas({
+                    features: DESIGN_FEATURES.filter(
+                      (one) => features.includes(one) !== (one === feature),
+                    ),
+                  })
+                }
+              />
+            ))}
+          </ChipCloud>
+        </Labelled>
+      </TypedFilters>
       <Choices
         label={words.filters.sort}
         options={words.filters.sorts}

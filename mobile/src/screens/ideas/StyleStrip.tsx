@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Photo } from '../../components/Photo'
 import { Rail } from '../../components/Rail'
+import { Bone } from '../../components/Skeleton'
 import { Tap } from '../../components/Tap'
 import { Text } from '../../components/Text'
 import { useIdeaShelves } from '../../hooks/ideas'
@@ -19,7 +20,8 @@ const StyleTile = memo(function StyleTile({
   cover,
 }: {
   style: IdeaStyle
-  cover?: Picture
+  /** Undefined while it loads, and null if there is none. */
+  cover: Picture | null | undefined
 }): ReactNode {
   const styles = useStyles()
   const words = useWords('ideas')
@@ -32,7 +34,11 @@ const StyleTile = memo(function StyleTile({
       style={styles.tile}
     >
       <View style={[styles.ring, chosen && styles.chosen]}>
-        <Photo picture={cover} width={SIDE} style={styles.cover} />
+        {cover === undefined ? (
+          <Bone width={SIDE} height={HEIGHT} />
+        ) : (
+          <Photo picture={cover} width={SIDE} style={styles.cover} />
+        )}
       </View>
       <Text variant="tag" color={chosen ? 'green' : 'second'}>
         {words.styles[style]}
@@ -43,14 +49,16 @@ const StyleTile = memo(function StyleTile({
 
 /** The style filter, shown by a house of each. */
 export const StyleStrip = memo(function StyleStrip(): ReactNode {
-  const shelves = itemsOf(useIdeaShelves().data)
+  const { data, isLoading } = useIdeaShelves()
+  const shelves = itemsOf(data)
+  const missing = isLoading ? undefined : null
   return (
     <Rail gap="xs">
       {IDEA_STYLES.map((style) => (
         <StyleTile
           key={style}
           style={style}
-          cover={shelves.find(({ id }) => id === style)?.ideas[0].pictures[0]}
+          cover={shelves.find(({ id }) => id === style)?.ideas[0].pictures[0] ?? missing}
         />
       ))}
     </Rail>

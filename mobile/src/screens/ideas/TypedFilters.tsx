@@ -1,5 +1,5 @@
 import { formatQuantity, IdeaFilters, messagesIn } from '@saoek/domain'
-import { memo, useState, type ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import type { z } from 'zod'
 import { Choices } from '../../components/Choices'
 import { FieldRow } from '../../components/FieldRow'
@@ -20,8 +20,8 @@ function typedNow(): Typed {
   )
 }
 
-/** Budget and area. Each applies as soon as it reads as a number. */
-export const TypedFilters = memo(function TypedFilters(): ReactNode {
+/** Budget and area, with `children` between them. Each applies as soon as it reads as a number. */
+export function TypedFilters({ children }: { children: ReactNode }): ReactNode {
   const { filters: words } = useWords('ideas')
   const { tiers, squareMetres } = useWords('common')
   const language = useLanguage()
@@ -58,10 +58,11 @@ export const TypedFilters = memo(function TypedFilters(): ReactNode {
         value={tier}
         onChange={(chosen) => narrowIdeas({ tier: chosen })}
       />
+      {children}
       <FieldRow>
         <TextField {...field('minAreaM2')} label={words.minArea} suffix={squareMetres} />
         <TextField {...field('maxAreaM2')} label={words.maxArea} suffix={squareMetres} />
       </FieldRow>
     </>
   )
-})
+}

@@ -5,6 +5,7 @@ import { ListPage } from '../../components/ListPage'
 import { Notice } from '../../components/Notice'
 import { useProducts, type ProductFilters } from '../../hooks/products'
 import { useWords } from '../../i18n'
+import { useOnline } from '../../lib/connection'
 import { useShop } from '../../store/shop'
 import { useColumns } from '../../theme'
 import { CartButton } from './CartButton'
@@ -34,6 +35,7 @@ export function ProductGrid({ title, scope, lead }: ProductGridProps): ReactNode
   const query = useProducts(filters, isFiltering || !!(filters.q || filters.category))
   const page = query.data?.pages[0]
   const hasTicked = useShop(({ ticked }) => ticked.length > 0)
+  const online = useOnline()
   const columns = useColumns(190, 2)
   const isNarrowed = filters.filter.length > 0 || filters.category !== scope.category
   const reset = (): void => setChosen({})
@@ -80,7 +82,7 @@ export function ProductGrid({ title, scope, lead }: ProductGridProps): ReactNode
         header={
           <>
             {lead}
-            {(isNarrowed || (page ? page.total > 0 : query.isLoading)) && (
+            {(isNarrowed || (page ? page.total > 0 : online && query.isLoading)) && (
               <ResultsHeader
                 {...filtering}
                 fixedCategory={scope.category}

@@ -202,6 +202,6 @@ export function ProductScreen({ route }: RouteProps<'Product'>): ReactNode {
 
 const styles = StyleSheet.create({
   above: { gap: space.md },
-  beside: { flexDirection: 'row', alignItems: 'center', gap: space.xl },
+  beside: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xl },
   tags: { paddingVertical: space.xs },
 })

@@ -7,6 +7,7 @@ import { useWords } from '../i18n'
 import { useOnline } from '../lib/connection'
 import { toast } from '../lib/feedback'
 import { Button } from './Button'
+import { Text } from './Text'
 
 export interface Submission<Input extends FieldValues, Output, Result> {
   form: UseFormReturn<Input, unknown, Output>
@@ -39,12 +40,20 @@ export function SubmitButton<Input extends FieldValues, Output, Result>(
       () => toast.problem(words.checkForm),
     ),
   )
+  const isCutOff = !online && !worksOffline
   return (
-    <Button
-      label={submitLabel ?? words.save}
-      busy={change.isPending}
-      disabled={waiting || !(online || worksOffline)}
-      onPress={submit}
-    />
+    <>
+      {isCutOff && (
+        <Text variant="caption" strong color="amber">
+          {words.needsConnection}
+        </Text>
+      )}
+      <Button
+        label={submitLabel ?? words.save}
+        busy={change.isPending}
+        disabled={waiting || isCutOff}
+        onPress={submit}
+      />
+    </>
   )
 }

@@ -35,6 +35,7 @@ export const en = {
   offlineHint: 'Showing what is saved on this phone',
   offlineTitle: 'No connection',
   offlineBody: 'This loads once you are back online.',
+  needsConnection: 'This can be sent once you are back online.',
   unreachable: 'Saoek cannot be reached. Check your connection and try again.',
   notRefreshed: 'Could not refresh. This may be out of date.',
   failedTitle: 'Could not load this',

@@ -5,8 +5,8 @@ import { Fetched } from '../../components/Fetched'
 import { Column, Row } from '../../components/Layout'
 import { Notice } from '../../components/Notice'
 import { Page } from '../../components/Page'
+import { RecordsSkeleton } from '../../components/RecordsSkeleton'
 import { RoundButton } from '../../components/RoundButton'
-import { RowsSkeleton } from '../../components/Skeleton'
 import { useAddresses, useDeleteAddress, useSaveAddress } from '../../hooks/addresses'
 import { useWords } from '../../i18n'
 import { useOnline } from '../../lib/connection'
@@ -71,7 +71,7 @@ export function AddressesScreen(): ReactNode {
       onRefresh={query.refetch}
       footer={<Button icon="add" label={words.add} onPress={() => setEditing({})} />}
     >
-      <Fetched query={query} skeleton={<RowsSkeleton rows={2} />}>
+      <Fetched query={query} skeleton={<RecordsSkeleton rows={2} square={36} foot={44} />}>
         {(addresses) =>
           addresses.length === 0 ? (
             <Notice icon="location-outline" title={words.emptyTitle} body={words.emptyBody} />

@@ -14,11 +14,22 @@ function split(text: string, segmenter: Intl.Segmenter): string[] {
   return Array.from(segmenter.segment(text), ({ segment }) => segment)
 }
 
+/** Words, each with the brackets and stops that must share its line, as in "(ตร.ม.)". */
+function unbreakables(paragraph: string): string[] {
+  const pieces: string[] = []
+  for (const word of split(paragraph, WORDS)) {
+    const last = pieces.at(-1)
+    if (last && (/^[.,:;)%]/.test(word) || /[(.]$/.test(last))) pieces[pieces.length - 1] += word
+    else pieces.push(word)
+  }
+  return pieces
+}
+
 /** Thai has no spaces to break at, so lines are broken here and not by pdfkit. */
 export function breakLines(text: string, fits: (line: string) => boolean): string[] {
   return text.split(/\r?\n/).flatMap((paragraph) => {
     if (fits(paragraph)) return [paragraph]
-    const pieces = split(paragraph, WORDS).flatMap((word) =>
+    const pieces = unbreakables(paragraph).flatMap((word) =>
       fits(word) ? [word] : split(word, LETTERS),
     )
     const lines = ['']

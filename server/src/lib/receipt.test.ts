@@ -27,5 +27,7 @@ test('a tone mark goes above the ring of ำ, also after Latin letters', () => {
 test('Thai breaks between words, and a longer word between letters', () => {
   const fits = (line: string) => line.length <= 10
   expect(breakLines('กระเบื้องปูพื้นห้องน้ำ', fits)[0]).toBe('กระเบื้อง')
+  expect(breakLines('กว้าง 12 ม. ลึก', fits)).toEqual(['กว้าง 12', 'ม. ลึก'])
+  expect(breakLines('พื้นที่ (ตร.ม.)', fits)).toEqual(['พื้นที่', '(ตร.ม.)'])
   expect(breakLines('abcdefghijkl\nm', fits)).toEqual(['abcdefghij', 'kl', 'm'])
 })

@@ -149,3 +149,17 @@ test('trying again after a failure brings back the place to write', async ({ sig
   await button(page, 'Try again').click()
   await expect(page.getByLabel('Message')).toBeVisible()
 })
+
+test('an upload that stands still is begun again', async ({ signIn, openAs }) => {
+  const owner = await signIn()
+  const { id } = (await owner.post('/threads', { topic: 'general' })).body
+  const page = await openAs(owner)
+  await page.clock.install()
+  await page.goto(`/consultations/${id}`)
+  await page.route('**/api/uploads*', () => {}, { times: 1 })
+  const stalled = page.waitForRequest('**/api/uploads*')
+  await pickFiles(page, 'Attach a photo', [await photo('crack.jpg')])
+  await stalled
+  await page.clock.fastForward('01:00')
+  await expect(button(page, 'Picture 1 of 1')).toBeVisible()
+})

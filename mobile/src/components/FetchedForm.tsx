@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react'
 import { Card } from './Card'
-import { Fetched, type Fetchable } from './Fetched'
+import type { Fetchable } from './Fetched'
+import { FetchedScreen } from './FetchedScreen'
 import { Column } from './Layout'
-import { Page } from './Page'
-import type { FrameProps } from './PageFrame'
 import { Bone, Skeleton } from './Skeleton'
 
-interface FetchedFormProps<T> extends FrameProps {
+interface FetchedFormProps<T> {
+  title: string
   query: Fetchable<T>
   children: (data: T) => ReactNode
 }
@@ -27,13 +27,6 @@ function FormSkeleton(): ReactNode {
 }
 
 /** A form that starts from a record. Until that is here, its page holds the outline of fields. */
-export function FetchedForm<T>({ query, children, ...frame }: FetchedFormProps<T>): ReactNode {
-  if (query.data !== undefined) return children(query.data)
-  return (
-    <Page {...frame}>
-      <Fetched query={query} skeleton={<FormSkeleton />}>
-        {children}
-      </Fetched>
-    </Page>
-  )
+export function FetchedForm<T>(props: FetchedFormProps<T>): ReactNode {
+  return <FetchedScreen {...props} skeleton={<FormSkeleton />} />
 }

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react'
 import { useWords } from '../i18n'
-import { useContentBox } from '../theme'
 import { Chip } from './Chip'
 import { ChipCloud } from './Choices'
 import { Rail } from './Rail'
-
-const DESK_WIDTH = 720
+import { useAtDesk } from './useRoom'
 
 interface StatusFilterProps<T extends string> {
   statuses: Record<T, string>
@@ -20,7 +18,7 @@ export function StatusFilter<T extends string>({
 }: StatusFilterProps<T>): ReactNode {
   const { all } = useWords('common')
   // At a desk there is room for every chip, and a mouse does not scroll sideways.
-  const Chips = useContentBox().width < DESK_WIDTH ? Rail : ChipCloud
+  const Chips = useAtDesk() ? ChipCloud : Rail
   return (
     <Chips>
       {[undefined, ...(Object.keys(statuses) as T[])].map((status) => (

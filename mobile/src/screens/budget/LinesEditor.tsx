@@ -7,8 +7,8 @@ import type { z } from 'zod'
 import { Banner } from '../../components/Banner'
 import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
+import { FieldRow } from '../../components/FieldRow'
 import { FormText } from '../../components/FormFields'
-import { Row } from '../../components/Layout'
 import { RoundButton } from '../../components/RoundButton'
 import { useWords } from '../../i18n'
 
@@ -40,13 +40,12 @@ export const LinesEditor = memo(function LinesEditor(): ReactNode {
             name={`lines.${index}.name`}
             label={words.lineName(index + 1)}
           />
-          <Row top gap="md">
+          <FieldRow>
             <FormText
               control={control}
               name={`lines.${index}.qty`}
               label={words.qty}
               inputMode="decimal"
-              grow
             />
             <FormText
               control={control}
@@ -54,9 +53,8 @@ export const LinesEditor = memo(function LinesEditor(): ReactNode {
               label={words.unitPrice}
               suffix="฿"
               inputMode="decimal"
-              grow
             />
-          </Row>
+          </FieldRow>
           <RoundButton
             variant="bare"
             icon="close"

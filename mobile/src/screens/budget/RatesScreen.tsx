@@ -2,9 +2,9 @@ import { formatForField, JobType, RateTableForm, Tier, type RateTable } from '@s
 import type { ReactNode } from 'react'
 import { Banner } from '../../components/Banner'
 import { FetchedForm } from '../../components/FetchedForm'
+import { FieldRow } from '../../components/FieldRow'
 import { FormText } from '../../components/FormFields'
 import { FormPage } from '../../components/FormPage'
-import { Row } from '../../components/Layout'
 import { Section } from '../../components/Section'
 import { useRatesToEdit, useSetRates } from '../../hooks/budget'
 import { useCheckedForm } from '../../hooks/forms'
@@ -33,7 +33,7 @@ function RatesForm({ rates }: { rates: RateTable }): ReactNode {
     >
       {JobType.options.map((type) => (
         <Section key={type} title={jobTypes[type]}>
-          <Row top>
+          <FieldRow>
             {Tier.options.map((tier) => (
               <FormText
                 key={tier}
@@ -42,10 +42,9 @@ function RatesForm({ rates }: { rates: RateTable }): ReactNode {
                 label={tiers[tier]}
                 aria-label={`${jobTypes[type]}, ${tiers[tier]}`}
                 inputMode="decimal"
-                grow
               />
             ))}
-          </Row>
+          </FieldRow>
         </Section>
       ))}
       <Banner message={words.note} />

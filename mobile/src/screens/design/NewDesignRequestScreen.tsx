@@ -2,10 +2,10 @@ import { DesignRequestForm } from '@saoek/domain'
 import { useState, type ReactNode } from 'react'
 import { useController } from 'react-hook-form'
 import { Card } from '../../components/Card'
+import { FieldRow } from '../../components/FieldRow'
 import { FormChoices, FormText } from '../../components/FormFields'
 import { FormPage } from '../../components/FormPage'
 import { FormUploads } from '../../components/FormUploads'
-import { Row } from '../../components/Layout'
 import { useSubmitDesignRequest } from '../../hooks/designRequests'
 import { useCheckedForm } from '../../hooks/forms'
 import { useWords } from '../../i18n'
@@ -42,14 +42,13 @@ export function NewDesignRequestScreen({
       {!!ideaId && <IdeaReference id={ideaId} onRemove={() => chooseIdea(null)} />}
       <Card>
         <FormChoices control={control} name="scope" label={words.scope} options={words.scopes} />
-        <Row top gap="md">
+        <FieldRow>
           <FormText
             control={control}
             name="sizeM2"
             label={words.size}
             suffix={squareMetres}
             inputMode="decimal"
-            grow
           />
           <FormText
             control={control}
@@ -57,9 +56,8 @@ export function NewDesignRequestScreen({
             label={words.household}
             suffix={words.people}
             inputMode="numeric"
-            grow
           />
-        </Row>
+        </FieldRow>
         <FormText
           control={control}
           name="notes"

@@ -8,6 +8,7 @@ import {
 import { useState, type ReactNode } from 'react'
 import { Card } from '../../components/Card'
 import { Fetched } from '../../components/Fetched'
+import { FieldRow } from '../../components/FieldRow'
 import { FormText } from '../../components/FormFields'
 import { FormSheet } from '../../components/FormSheet'
 import { Icon } from '../../components/Icon'
@@ -35,9 +36,8 @@ function RuleSheet({ rule, onClose }: { rule: DeliveryRule; onClose: () => void 
       change={useSaveDeliveryRule(rule.zone)}
       onClose={onClose}
     >
-      <Row top gap="md">
+      <FieldRow>
         <FormText
-          grow
           control={control}
           name="baseFeeTHB"
           label={words.baseFeeTHB}
@@ -45,14 +45,13 @@ function RuleSheet({ rule, onClose }: { rule: DeliveryRule; onClose: () => void 
           inputMode="decimal"
         />
         <FormText
-          grow
           control={control}
           name="includedKg"
           label={words.includedKg}
           suffix={words.kg}
           inputMode="numeric"
         />
-      </Row>
+      </FieldRow>
       <FormText
         control={control}
         name="per100KgTHB"

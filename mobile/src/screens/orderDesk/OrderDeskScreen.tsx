@@ -1,7 +1,6 @@
 import { groupDigits, type DeskOrder, type OrderStatus } from '@saoek/domain'
 import { useCallback, useState, type ReactNode } from 'react'
 import { ListPage } from '../../components/ListPage'
-import { RecordsSkeleton } from '../../components/RecordsSkeleton'
 import { SearchBox } from '../../components/SearchBox'
 import { StatusFilter } from '../../components/StatusFilter'
 import { useDeskOrders, type DeskFilter } from '../../hooks/orderDesk'
@@ -9,6 +8,7 @@ import { useSettled } from '../../hooks/useSettled'
 import { useWords } from '../../i18n'
 import type { RouteProps } from '../../navigation/routes'
 import { OrderCard } from '../orders/OrderCard'
+import { OrdersSkeleton } from '../orders/OrdersSkeleton'
 import { EmptyQueue } from '../workbench/EmptyQueue'
 
 type DeskView = OrderStatus | DeskFilter['needs']
@@ -70,7 +70,7 @@ export function OrderDeskScreen({ navigation }: RouteProps<'OpsOrders'>): ReactN
       }
       query={query}
       resetKey={`${view} ${q}`}
-      skeleton={<RecordsSkeleton square={56} foot={64} />}
+      skeleton={<OrdersSkeleton />}
       renderItem={drawOrder}
       empty={
         <EmptyQueue

@@ -1,11 +1,11 @@
 import { RewardForm, type Reward } from '@saoek/domain'
 import { useState, type ReactNode } from 'react'
 import { Button } from '../../components/Button'
+import { FieldRow } from '../../components/FieldRow'
 import { FormText, FormToggle } from '../../components/FormFields'
 import { FormSheet } from '../../components/FormSheet'
 import { FormUploads } from '../../components/FormUploads'
 import { Icon } from '../../components/Icon'
-import { Row } from '../../components/Layout'
 import { ListPage } from '../../components/ListPage'
 import { Notice } from '../../components/Notice'
 import { RecordsSkeleton } from '../../components/RecordsSkeleton'
@@ -33,10 +33,10 @@ function RewardSheet({ reward, onClose }: { reward?: Reward; onClose: () => void
     >
       <FormText control={control} name="nameTh" label={words.nameTh} />
       <FormText control={control} name="nameEn" label={words.nameEn} />
-      <Row top gap="md">
-        <FormText control={control} name="costPoints" label={words.cost} inputMode="numeric" grow />
-        <FormText control={control} name="stock" label={words.stock} inputMode="numeric" grow />
-      </Row>
+      <FieldRow>
+        <FormText control={control} name="costPoints" label={words.cost} inputMode="numeric" />
+        <FormText control={control} name="stock" label={words.stock} inputMode="numeric" />
+      </FieldRow>
       <FormUploads
         control={control}
         name="pictureIds"

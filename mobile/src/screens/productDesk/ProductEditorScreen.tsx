@@ -15,10 +15,10 @@ import { useController, useFormState, useWatch } from 'react-hook-form'
 import { z } from 'zod'
 import { Card } from '../../components/Card'
 import { FetchedForm } from '../../components/FetchedForm'
+import { FieldRow } from '../../components/FieldRow'
 import { FormChoices, FormText, FormToggle } from '../../components/FormFields'
 import { FormPage } from '../../components/FormPage'
 import { FormUploads } from '../../components/FormUploads'
-import { Row } from '../../components/Layout'
 import { Section } from '../../components/Section'
 import { useCheckedForm } from '../../hooks/forms'
 import { useSaveProduct, useStockedProduct } from '../../hooks/productDesk'
@@ -99,20 +99,20 @@ function Editor({ product }: { product?: StockedProduct }): ReactNode {
         <FormText {...bound('nameEn')} />
         <FormText {...bound('priceTHB')} inputMode="decimal" suffix="฿" />
         {kind === 'material' && (
-          <Row top gap="md">
+          <FieldRow>
             <FormText
               {...bound('stock')}
-              grow
+
               inputMode="numeric"
               hint={product?.held ? words.held(groupDigits(product.held)) : undefined}
             />
             <FormText
               {...bound('weightKg')}
-              grow
+
               inputMode="decimal"
               suffix={measureLabel('kg', language)}
             />
-          </Row>
+          </FieldRow>
         )}
         <FormToggle {...bound('active')} />
         <FormUploads

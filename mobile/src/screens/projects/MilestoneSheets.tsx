@@ -7,7 +7,6 @@ import { DayField } from '../../components/DayField'
 import { FormChoices, FormText } from '../../components/FormFields'
 import { FormSheet } from '../../components/FormSheet'
 import { FormUploads } from '../../components/FormUploads'
-import { Row } from '../../components/Layout'
 import { useCheckedForm } from '../../hooks/forms'
 import { useAddMilestone, useChangeMilestone, useRemoveMilestone } from '../../hooks/jobs'
 import type { Change } from '../../hooks/useChange'
@@ -31,19 +30,16 @@ function MilestoneSheet({ start, photos, children, ...sheet }: MilestoneSheetPro
   return (
     <FormSheet {...sheet} form={form} waiting={uploading}>
       <FormText control={control} name="title" label={words.milestoneTitle} />
-      <Row top gap="md">
-        <FormText
-          control={control}
-          name="weight"
-          label={words.weight}
-          hint={words.weightHint}
-          inputMode="numeric"
-          grow
-        />
-        {!!start.order && (
-          <FormText control={control} name="order" label={words.order} inputMode="numeric" grow />
-        )}
-      </Row>
+      <FormText
+        control={control}
+        name="weight"
+        label={words.weight}
+        hint={words.weightHint}
+        inputMode="numeric"
+      />
+      {!!start.order && (
+        <FormText control={control} name="order" label={words.order} inputMode="numeric" />
+      )}
       <FormChoices
         control={control}
         name="status"

@@ -15,6 +15,7 @@ export const en = {
   noMatch: 'No match in our list. Fill in the rest yourself, and it will be saved as typed.',
   moreMatches: (more: number): string => `${more} more. Keep typing to narrow them down.`,
   home: 'Home',
+  numbered: (place: number): string => `Address ${place}`,
   fields: {
     postcode: 'Postcode',
     subdistrict: 'Sub-district',

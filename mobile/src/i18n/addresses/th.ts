@@ -17,6 +17,7 @@ export const th: typeof en = {
   noMatch: 'ไม่พบในรายการ กรอกช่องที่เหลือเองได้ เราจะบันทึกตามที่พิมพ์',
   moreMatches: (more) => `มีอีก ${more} แห่ง พิมพ์ต่อเพื่อให้ตรงขึ้น`,
   home: 'บ้าน',
+  numbered: (place) => `ที่อยู่ ${place}`,
   fields: {
     postcode: 'รหัสไปรษณีย์',
     subdistrict: 'ตำบล / แขวง',

@@ -6,7 +6,7 @@ import { FieldRow } from '../../components/FieldRow'
 import { FormText, FormToggle } from '../../components/FormFields'
 import { Sheet } from '../../components/Sheet'
 import { SubmitButton } from '../../components/SubmitButton'
-import { useSaveAddress } from '../../hooks/addresses'
+import { useAddresses, useSaveAddress } from '../../hooks/addresses'
 import { useCheckedForm } from '../../hooks/forms'
 import { useProfile } from '../../hooks/profile'
 import { useWords } from '../../i18n'
@@ -31,7 +31,9 @@ const BLANK = {
 export function AddressSheet({ address, onClose }: AddressSheetProps): ReactNode {
   const words = useWords('addresses')
   const { displayName, phone } = useProfile()
-  const start = address ?? { ...BLANK, label: words.home, recipient: displayName, phone }
+  const saved = useAddresses().data ?? []
+  const label = saved.length === 0 ? words.home : words.numbered(saved.length + 1)
+  const start = address ?? { ...BLANK, label, recipient: displayName, phone }
   const form = useCheckedForm(AddressForm, { ...start, phone: formatPhone(start.phone) })
   const { control } = form
   const { isDirty } = useFormState({ control })

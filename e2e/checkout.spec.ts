@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test'
 import type { Person } from '../dev/src/client'
-import { buyGoods, fillCart, orderGoods } from '../dev/src/shopping'
+import { buyGoods, fillCart, orderGoods, SAMPLE_ADDRESS } from '../dev/src/shopping'
 import { addProduct, button, earnPoints, heading, payByCard, shown } from './support/shopping'
 import { test as base, expect } from './support/test'
 
@@ -193,4 +193,12 @@ test('a paid order gives a receipt, can be bought again, and is refunded if canc
   await button(page, 'Cancel order').click()
   await page.getByRole('dialog').getByRole('button', { name: 'Cancel order' }).click()
   await expect(shown(page, '฿700.00 was sent back to your card')).toBeVisible()
+})
+
+test('a second address is not offered the name of the first', async ({ buyer, openAs }) => {
+  await buyer.post('/addresses', { ...SAMPLE_ADDRESS, label: 'Home' })
+  const page = await openAs(buyer, '/me/addresses')
+  await expect(shown(page, /99\/12/)).toBeVisible()
+  await button(page, 'Add an address').click()
+  await expect(page.getByLabel('Name this address')).toHaveValue('Address 2')
 })

@@ -104,7 +104,7 @@ test('a family goes from Home to a shortlist that fits its needs, budget and lan
   for (const { title } of items) await choose(page, 'checkbox', `Compare ${title}`)
   await button(page, 'Compare 2 houses').click()
   await expect(heading(page, 'Side by side')).toBeVisible()
-  await expect(page.getByRole('cell', { name: /Fits your land/ })).toHaveCount(2)
+  await expect(page.getByRole('group', { name: /Fits your land/ })).toHaveCount(2)
   await choose(page, 'button', items[0].title)
   await expect(shown(page, 'Fits your land')).toBeVisible()
   await button(page, /^Estimate this/).click()

@@ -195,10 +195,14 @@ test('a paid order gives a receipt, can be bought again, and is refunded if canc
   await expect(shown(page, '฿700.00 was sent back to your card')).toBeVisible()
 })
 
-test('a second address is not offered the name of the first', async ({ buyer, openAs }) => {
-  await buyer.post('/addresses', { ...SAMPLE_ADDRESS, label: 'Home' })
-  const page = await openAs(buyer, '/me/addresses')
-  await expect(shown(page, /99\/12/)).toBeVisible()
-  await button(page, 'Add an address').click()
-  await expect(page.getByLabel('Name this address')).toHaveValue('Address 2')
-})
+for (const [taken, offered] of [
+  ['Home', 'Address 2'],
+  ['Address 2', 'Address 3'],
+])
+  test(`beside “${taken}”, a new address is offered another name`, async ({ buyer, openAs }) => {
+    await buyer.post('/addresses', { ...SAMPLE_ADDRESS, label: taken })
+    const page = await openAs(buyer, '/me/addresses')
+    await expect(shown(page, /99\/12/)).toBeVisible()
+    await button(page, 'Add an address').click()
+    await expect(page.getByLabel('Name this address')).toHaveValue(offered)
+  })

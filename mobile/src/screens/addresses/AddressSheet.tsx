@@ -9,7 +9,7 @@ import { SubmitButton } from '../../components/SubmitButton'
 import { useAddresses, useSaveAddress } from '../../hooks/addresses'
 import { useCheckedForm } from '../../hooks/forms'
 import { useProfile } from '../../hooks/profile'
-import { useWords } from '../../i18n'
+import { useWords, type Words } from '../../i18n'
 import { PlaceMatches } from './PlaceMatches'
 
 interface AddressSheetProps {
@@ -28,11 +28,18 @@ const BLANK = {
   isDefault: false,
 }
 
+function freeLabel(saved: Address[], words: Words<'addresses'>): string {
+  if (saved.length === 0) return words.home
+  const taken = new Set(saved.map(({ label }) => label))
+  let place = saved.length + 1
+  while (taken.has(words.numbered(place))) place++
+  return words.numbered(place)
+}
+
 export function AddressSheet({ address, onClose }: AddressSheetProps): ReactNode {
   const words = useWords('addresses')
   const { displayName, phone } = useProfile()
-  const saved = useAddresses().data ?? []
-  const label = saved.length === 0 ? words.home : words.numbered(saved.length + 1)
+  const label = freeLabel(useAddresses().data ?? [], words)
   const start = address ?? { ...BLANK, label, recipient: displayName, phone }
   const form = useCheckedForm(AddressForm, { ...start, phone: formatPhone(start.phone) })
   const { control } = form

@@ -8,8 +8,6 @@ export interface LabelledProps {
   hint?: string
   error?: string
   optional?: boolean
-  /** Shares a row with other fields. */
-  grow?: boolean
 }
 
 /** A control with its label above, and its hint or error below. */
@@ -18,12 +16,11 @@ export function Labelled({
   hint,
   error,
   optional,
-  grow,
   children,
 }: LabelledProps & { children: ReactNode }): ReactNode {
   const words = useWords('common')
   return (
-    <Column gap="xs" grow={grow}>
+    <Column gap="xs">
       <Text variant="caption" strong color="second">
         {label}
         {optional && <Text variant="caption" color="faint">{` (${words.optional})`}</Text>}

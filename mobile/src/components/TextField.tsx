@@ -16,7 +16,6 @@ export function TextField({
   hint,
   error,
   optional,
-  grow,
   suffix,
   ref,
   ...input
@@ -28,7 +27,7 @@ export function TextField({
   const moveOn = useNextField(own)
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => own.current)
   return (
-    <Labelled label={label} hint={hint} error={error} optional={optional} grow={grow}>
+    <Labelled label={label} hint={hint} error={error} optional={optional}>
       <View style={[styles.box, focused && styles.focused, !!error && styles.wrong]}>
         <TextInput
           ref={own}

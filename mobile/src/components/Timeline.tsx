@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { makeStyles, space, type ColorName } from '../theme'
+import { Card } from './Card'
 import { Icon, type IconName } from './Icon'
 import { Column, Row } from './Layout'
 import { Bone, Skeleton } from './Skeleton'
@@ -67,6 +68,14 @@ export function TimelineSkeleton(): ReactNode {
         </Row>
       ))}
     </Skeleton>
+  )
+}
+
+export function TimelineCardSkeleton(): ReactNode {
+  return (
+    <Card>
+      <TimelineSkeleton />
+    </Card>
   )
 }
 

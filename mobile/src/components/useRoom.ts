@@ -1,6 +1,8 @@
 import { useWindowDimensions } from 'react-native'
 import { useContentBox } from '../theme'
 
+const ROOM_FOR_A_ROW = 250
+
 /** The width of a page's content, in points of text at its usual size. Large text leaves less. */
 export function useTextRoom(): number {
   const { fontScale } = useWindowDimensions()
@@ -9,7 +11,7 @@ export function useTextRoom(): number {
 
 /** Whether text is so large that what shares a row must stack. */
 export function useLargeText(): boolean {
-  return useTextRoom() < 250
+  return useTextRoom() < ROOM_FOR_A_ROW
 }
 
 export function useAtDesk(): boolean {
@@ -19,7 +21,7 @@ export function useAtDesk(): boolean {
 /** The width that fills whole rows with six tiles: six, three or two across. */
 export function useTileBasis(): `${number}%` {
   const room = useTextRoom()
-  return room >= 640 ? '14%' : room >= 250 ? '28%' : '40%'
+  return room >= 640 ? '14%' : room >= ROOM_FOR_A_ROW ? '28%' : '40%'
 }
 
 /** A card's width in a rail. It grows with the text, but always lets the next card show. */

@@ -9,7 +9,7 @@ import { Menu, MenuRow } from '../../components/Menu'
 import { Page } from '../../components/Page'
 import { Section } from '../../components/Section'
 import { Text } from '../../components/Text'
-import { TimelineSkeleton } from '../../components/Timeline'
+import { TimelineCardSkeleton } from '../../components/Timeline'
 import { useDeskOrder, useMoveOrder } from '../../hooks/orderDesk'
 import { useLanguage, useWords } from '../../i18n'
 import type { RouteProps } from '../../navigation/routes'
@@ -86,14 +86,7 @@ export function DeskOrderScreen({ route }: RouteProps<'OpsOrder'>): ReactNode {
         )
       }
     >
-      <Fetched
-        query={query}
-        skeleton={
-          <Card>
-            <TimelineSkeleton />
-          </Card>
-        }
-      >
+      <Fetched query={query} skeleton={<TimelineCardSkeleton />}>
         {(order) => (
           <>
             {order.refundState === 'pending' && <PendingRefund order={order} />}

@@ -1,11 +1,10 @@
 import { buyerCancelsTo, formatBaht, type Order } from '@saoek/domain'
 import type { ReactNode } from 'react'
 import { Button } from '../../components/Button'
-import { Card } from '../../components/Card'
 import { Fetched } from '../../components/Fetched'
 import { Menu, MenuRow } from '../../components/Menu'
 import { Page } from '../../components/Page'
-import { TimelineSkeleton } from '../../components/Timeline'
+import { TimelineCardSkeleton } from '../../components/Timeline'
 import { useAddToCart } from '../../hooks/cart'
 import { useCancelOrder, useOrder } from '../../hooks/orders'
 import { useWords } from '../../i18n'
@@ -83,14 +82,7 @@ export function OrderScreen({ route }: RouteProps<'Order'>): ReactNode {
       title={query.data ? words.named(query.data.number) : words.order}
       onRefresh={query.refetch}
     >
-      <Fetched
-        query={query}
-        skeleton={
-          <Card>
-            <TimelineSkeleton />
-          </Card>
-        }
-      >
+      <Fetched query={query} skeleton={<TimelineCardSkeleton />}>
         {(order) => (
           <>
             <PaymentPrompt order={order} />

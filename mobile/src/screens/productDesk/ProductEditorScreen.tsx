@@ -102,13 +102,11 @@ function Editor({ product }: { product?: StockedProduct }): ReactNode {
           <FieldRow>
             <FormText
               {...bound('stock')}
-
               inputMode="numeric"
               hint={product?.held ? words.held(groupDigits(product.held)) : undefined}
             />
             <FormText
               {...bound('weightKg')}
-
               inputMode="decimal"
               suffix={measureLabel('kg', language)}
             />

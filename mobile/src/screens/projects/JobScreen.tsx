@@ -10,7 +10,7 @@ import { Line } from '../../components/Line'
 import { Page } from '../../components/Page'
 import { Passage } from '../../components/Passage'
 import { Section } from '../../components/Section'
-import { TimelineSkeleton } from '../../components/Timeline'
+import { TimelineCardSkeleton } from '../../components/Timeline'
 import { listedJob, useCancelJob, useJob } from '../../hooks/jobs'
 import { useProfile } from '../../hooks/profile'
 import { useLanguage, useWords } from '../../i18n'
@@ -36,14 +36,7 @@ function JobDetail({ job, query }: { job: JobSummary; query: Fetchable<Job> }): 
       )}
       {!job.paid && <QuoteCard work={job} />}
       <Section title={words.milestones}>
-        <Remainder
-          query={query}
-          skeleton={
-            <Card>
-              <TimelineSkeleton />
-            </Card>
-          }
-        >
+        <Remainder query={query} skeleton={<TimelineCardSkeleton />}>
           {(whole) => <Milestones job={whole} editable={editable} />}
         </Remainder>
       </Section>

@@ -4,6 +4,7 @@ export default {
   ...config,
   testDir: '.',
   testMatch: 'screenshots.ts',
+  globalSetup: './setUp.ts',
   fullyParallel: true,
   workers: '50%',
   timeout: 600_000,

@@ -1,5 +1,8 @@
-import { randomUUID } from 'node:crypto'
-import { copyPicture } from '../../dev/src/samples/pictures'
+import {
+  applyForSampleLoan,
+  redeemCheapestReward,
+  saveBathroomList,
+} from '../../dev/src/ownRecords'
 import { fillCart } from '../../dev/src/shopping'
 
 /** Finds the test homeowner's sample records, and adds those that the samples leave out. */
@@ -14,27 +17,9 @@ export async function prepareRecords(owner) {
     Object.fromEntries(tiles.filter(({ stock }) => stock > 9).map(({ id }) => [id, 7])),
   )
 
-  if ((await list('/loans')).length === 0) {
-    const docIds = (
-      await Promise.all(tiles.slice(0, 2).map((tile) => copyPicture(owner, tile, 'photo')))
-    ).flat()
-    await owner.post('/loans', {
-      purpose: 'build',
-      amountTHB: 1_500_000,
-      termMonths: 240,
-      monthlyIncomeTHB: 52_000,
-      employment: 'salaried',
-      docIds,
-    })
-  }
-  if ((await list('/material-lists')).length === 0)
-    await owner.put(`/material-lists/${randomUUID()}`, {
-      name: 'ห้องน้ำชั้นล่าง',
-      ideaId: bathroom,
-      selection: { tier: 'standard' },
-    })
-  if ((await list('/redemptions')).length === 0)
-    await owner.post('/points/redeem', { rewardId: (await list('/rewards'))[0].id })
+  if ((await list('/loans')).length === 0) await applyForSampleLoan(owner, tiles.slice(0, 2))
+  if ((await list('/material-lists')).length === 0) await saveBathroomList(owner, bathroom)
+  if ((await list('/redemptions')).length === 0) await redeemCheapestReward(owner)
 
   const first = async (path, query?) => (await list(path, query))[0].id
   const { lines } = (await owner.get(`/ideas/${bathroom}/materials`)).body

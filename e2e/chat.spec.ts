@@ -2,6 +2,13 @@ import { photo, pickFiles } from './support/files'
 import { button, shown } from './support/shopping'
 import { expect, test } from './support/test'
 
+async function takenConsultation(signIn) {
+  const [owner, advisor] = [await signIn(), await signIn('advisor')]
+  const { id } = (await owner.post('/threads', { topic: 'general' })).body
+  await advisor.post(`/advisor/threads/${id}/take`)
+  return { owner, advisor, id }
+}
+
 test('acceptance 10: an estimate card is saved as a plan with its lines and total', async ({
   signIn,
   openAs,
@@ -41,9 +48,7 @@ test('waiting messages outlive a restart, and all arrive once and in order', asy
   signIn,
   openAs,
 }) => {
-  const [owner, advisor] = [await signIn(), await signIn('advisor')]
-  const { id } = (await owner.post('/threads', { topic: 'general' })).body
-  await advisor.post(`/advisor/threads/${id}/take`)
+  const { owner, advisor, id } = await takenConsultation(signIn)
   const advise = (text) => advisor.post(`/threads/${id}/messages`, { clientId: text, text })
   const page = await openAs(owner, `/consultations/${id}`)
   await expect
@@ -121,9 +126,7 @@ test('an advisor closes a consultation, and its owner can start another', async 
   signIn,
   openAs,
 }) => {
-  const [owner, advisor] = [await signIn(), await signIn('advisor')]
-  const { id } = (await owner.post('/threads', { topic: 'general' })).body
-  await advisor.post(`/advisor/threads/${id}/take`)
+  const { owner, advisor, id } = await takenConsultation(signIn)
   const page = await openAs(owner, `/consultations/${id}`)
   await expect(page.getByLabel('Message')).toBeVisible()
   const desk = await openAs(advisor, `/consultations/${id}`)
